@@ -1,1 +1,10 @@
-export {};
+export * from './accounts';
+export * from './days';
+export { characterCount, isId, parse } from './fields';
+export * as field from './fields';
+export * from './limits';
+export * from './protocol';
+export * from './reads';
+export * from './records';
+export * from './refusal';
+export * from './sight';
