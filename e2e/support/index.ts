@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export { expectAccessible } from './accessibility';
+export * from './api';
+export { test } from './fixtures';
+export { signIn } from './sign-in';
