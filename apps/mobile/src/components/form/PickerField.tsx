@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { OptionSheet, type Option } from '../ui';
+import { FieldFrame } from './FieldFrame';
+import { PickerButton } from './PickerButton';
+import type { FieldProps } from './types';
+
+type Options = {
+  options: readonly Option[];
+  noneLabel?: string;
+  placeholder?: string;
+  disabled?: boolean;
+};
+
+export function PickerField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+  noneLabel,
+  placeholder,
+  disabled,
+}: FieldProps<Values, Output> & Options): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const [open, setOpen] = useState(false);
+  const chosen = field.value
+    ? options.find((option) => option.value === field.value)?.label
+    : noneLabel;
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+      <PickerButton
+        label={label}
+        chosen={chosen}
+        placeholder={placeholder}
+        invalid={fieldState.invalid}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <OptionSheet
+          title={label}
+          options={options}
+          value={field.value}
+          noneLabel={noneLabel}
+          onPick={field.onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}

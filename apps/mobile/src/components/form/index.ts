@@ -1,0 +1,10 @@
+export { ChoiceField } from './ChoiceField';
+export { DateTimeField } from './DateTimeField';
+export { DateTimeInput } from './DateTimeInput';
+export { FieldFrame } from './FieldFrame';
+export { NumberField } from './NumberField';
+export { PickerButton } from './PickerButton';
+export { PickerField } from './PickerField';
+export { SwitchField } from './SwitchField';
+export { TextBox } from './TextBox';
+export { TextField } from './TextField';

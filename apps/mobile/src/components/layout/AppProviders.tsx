@@ -1,0 +1,50 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
+import { fontFiles, paperTheme } from '@/theme';
+import { ConfirmHost, Icon, ToastHost, type IconName } from '../ui';
+
+void preventAutoHideAsync();
+// Off by default in a browser, where the Tab key would then reach the tabs that are not showing.
+enableScreens();
+
+const paperSettings = {
+  icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
+    <Icon name={name as IconName} size={size} color={color} />
+  ),
+};
+
+type Props = { children: ReactNode };
+
+export function AppProviders({ children }: Props): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  // A browser swaps fonts in as they arrive; a phone must have them before it lays out text.
+  const ready = Platform.OS === 'web' || fontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <PaperProvider theme={paperTheme} settings={paperSettings}>
+            <StatusBar style="light" />
+            {children}
+            <ConfirmHost />
+            <ToastHost />
+          </PaperProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

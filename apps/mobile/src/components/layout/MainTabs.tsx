@@ -1,0 +1,65 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText, Icon } from '../ui';
+
+const TABS = [
+  { name: 'index', label: 'Today', icon: 'home' },
+  { name: 'schedule', label: 'Schedule', icon: 'calendar' },
+  { name: 'customers', label: 'Customers', icon: 'people' },
+  { name: 'insights', label: 'Insights', icon: 'bar-chart' },
+] as const;
+
+type Props = {
+  /** Sits on the tab bar on every tab: the way back to a visit in progress. */
+  above?: ReactNode;
+};
+
+export function MainTabs({ above }: Props): ReactElement {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(bar) => <TabBar {...bar} above={above} />}
+    >
+      {TABS.map(({ name, label }) => (
+        <Tabs.Screen key={name} name={name} options={{ title: label }} />
+      ))}
+    </Tabs>
+  );
+}
+
+function TabBar({ state, navigation, insets, above }: BottomTabBarProps & Props): ReactElement {
+  const current = state.routes[state.index]?.name;
+  return (
+    <View className="bg-page">
+      <View className="w-full max-w-column self-center">{above}</View>
+      <View className="border-t border-line bg-surface" style={{ paddingBottom: insets.bottom }}>
+        <View role="tablist" className="w-full max-w-column flex-row self-center">
+          {TABS.map(({ name, label, icon }) => {
+            const selected = name === current;
+            const tone = selected ? 'brand' : 'muted';
+            return (
+              <Pressable
+                key={name}
+                role="tab"
+                aria-selected={selected}
+                onPress={() => navigation.navigate(name)}
+                className="flex-1 items-center gap-0.5 py-2 active:opacity-60"
+              >
+                <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />
+                <AppText
+                  variant="caption"
+                  tone={tone}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {label}
+                </AppText>
+              </Pressable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}

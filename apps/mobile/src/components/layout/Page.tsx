@@ -1,0 +1,87 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes } from '@/theme';
+import { ADD_BUTTON_ROOM, AddButton, type Action } from '../ui';
+import { TopBar } from './TopBar';
+
+type Props = {
+  title: string;
+  children: ReactNode;
+  /** One of the four tabs: the menu in place of Back, and the tab bar below. */
+  tab?: boolean;
+  onBack?: () => void;
+  /** Off for a body that scrolls by itself, which then gets no padding either. */
+  scroll?: boolean;
+  /** The main buttons, fixed above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** The round "+" button. */
+  add?: Action;
+  onRefresh?: () => void;
+  refreshing?: boolean;
+};
+
+const COLUMN = 'w-full max-w-column self-center';
+
+export function Page({
+  title,
+  children,
+  tab = false,
+  onBack,
+  scroll = true,
+  footer,
+  add,
+  onRefresh,
+  refreshing = false,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const homeBar = tab ? 0 : insets.bottom;
+
+  return (
+    <View className="flex-1 bg-page" style={{ paddingBottom: footer ? 0 : homeBar }}>
+      <TopBar title={title} tab={tab} onBack={onBack} />
+      <View className="flex-1">
+        {scroll ? (
+          <KeyboardAwareScrollView
+            bottomOffset={(footer ? footerHeight : 0) + sizes.gutter}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={
+              onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
+            }
+          >
+            <View
+              className={`${COLUMN} gap-4 px-gutter pt-4`}
+              style={{ paddingBottom: add ? ADD_BUTTON_ROOM : sizes.gutter }}
+            >
+              {children}
+            </View>
+          </KeyboardAwareScrollView>
+        ) : (
+          <View className={`${COLUMN} flex-1`}>{children}</View>
+        )}
+        {add && (
+          <View
+            pointerEvents="box-none"
+            className={`${COLUMN} absolute bottom-0 items-end p-gutter`}
+          >
+            <AddButton {...add} />
+          </View>
+        )}
+      </View>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: homeBar }}>
+          <View className="border-t border-line bg-surface" style={{ paddingBottom: homeBar }}>
+            <View
+              className={`${COLUMN} gap-2 px-gutter py-3`}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,7 @@
+export { AppProviders } from './AppProviders';
+export { goBack } from './goBack';
+export { HeaderSlots, type HeaderSlotValues } from './HeaderSlots';
+export { MainTabs } from './MainTabs';
+export { Page } from './Page';
+export { SideMenu, type MenuItem } from './SideMenu';
+export { WelcomeFrame } from './WelcomeFrame';

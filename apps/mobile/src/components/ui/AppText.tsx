@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { colors, tones, type Tone } from '@/theme';
+
+const VARIANTS = {
+  title: 'font-bold text-title',
+  heading: 'font-bold text-heading',
+  strong: 'font-medium text-body',
+  body: 'font-regular text-body',
+  label: 'font-medium text-label',
+  detail: 'font-regular text-label',
+  caption: 'font-medium text-caption',
+} as const;
+
+export type TextTone = Tone | 'ink' | 'muted' | 'brand' | 'white';
+
+export function toneColor(tone: TextTone): string {
+  return tone in tones ? tones[tone as Tone].ink : colors[tone as Exclude<TextTone, Tone>];
+}
+
+type Props = TextProps & { variant?: keyof typeof VARIANTS; tone?: TextTone };
+
+export function AppText({
+  variant = 'body',
+  tone = 'ink',
+  className = '',
+  style,
+  ...rest
+}: Props): ReactElement {
+  return (
+    <Text
+      className={`${VARIANTS[variant]} ${className}`}
+      style={[{ color: toneColor(tone) }, style]}
+      {...rest}
+    />
+  );
+}

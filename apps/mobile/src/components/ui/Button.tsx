@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { Button as PaperButton } from 'react-native-paper';
+import { colors, radius, sizes, tones, typeScale } from '@/theme';
+import type { IconName } from './Icon';
+
+const VARIANTS = {
+  primary: { mode: 'contained', buttonColor: colors.brand, textColor: colors.white },
+  secondary: { mode: 'outlined', buttonColor: colors.surface, textColor: colors.brand },
+  danger: { mode: 'contained', buttonColor: tones.red.tint, textColor: tones.red.ink },
+  text: { mode: 'text', textColor: colors.brand },
+} as const;
+
+const LARGE_HEIGHT = 56;
+
+/** What a section, notice or empty list offers to do. */
+export type Action = { label: string; onPress: () => void };
+
+type Props = Action & {
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  large?: boolean;
+  /** Shows a spinner and ignores presses. */
+  loading?: boolean;
+  disabled?: boolean;
+  /** The spoken name, where several buttons share one label. */
+  spokenLabel?: string;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  large = false,
+  loading = false,
+  disabled,
+  spokenLabel,
+}: Props): ReactElement {
+  return (
+    <PaperButton
+      {...VARIANTS[variant]}
+      icon={icon}
+      loading={loading}
+      disabled={disabled}
+      onPress={loading ? undefined : () => onPress()}
+      accessibilityLabel={spokenLabel ?? label}
+      style={{ borderRadius: radius.control, borderColor: colors.line }}
+      contentStyle={{ minHeight: large ? LARGE_HEIGHT : sizes.control }}
+      labelStyle={[large && typeScale.heading, !icon && !loading && { marginHorizontal: 12 }]}
+    >
+      {label}
+    </PaperButton>
+  );
+}

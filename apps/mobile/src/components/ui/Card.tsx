@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { shadows } from '@/theme';
+
+type Props = {
+  children: ReactNode;
+  /** Makes the whole card one button, so it must hold no other control. */
+  onPress?: () => void;
+  /** The button's spoken name, where the card's own text would not do. */
+  label?: string;
+  /** Replaces the default `gap-2 p-4`. */
+  className?: string;
+  testID?: string;
+};
+
+export function Card({
+  children,
+  onPress,
+  label,
+  className = 'gap-2 p-4',
+  testID,
+}: Props): ReactElement {
+  const look = `rounded-card bg-surface ${className}`;
+  if (!onPress) {
+    return (
+      <View testID={testID} className={look} style={shadows.card}>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      testID={testID}
+      onPress={onPress}
+      className={`${look} active:opacity-60`}
+      style={shadows.card}
+    >
+      {children}
+    </Pressable>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '@/theme';
+import { AppText, type TextTone } from './AppText';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+
+export type Figure = {
+  label: string;
+  value: string | number;
+  icon: IconName;
+  tone?: Tone;
+  onPress?: () => void;
+};
+
+export type FigureTile = Figure & { note?: string; noteTone?: TextTone };
+
+type Props = {
+  figures: readonly FigureTile[];
+  /** Three across suits counts; two across leaves room for money. */
+  columns?: 2 | 3;
+};
+
+export function FigureTiles({ figures, columns = 3 }: Props): ReactElement {
+  const layout = columns === 3 ? 'min-w-[28%] basis-0 items-center px-1' : 'min-w-[48%] px-3';
+  const align = columns === 3 ? 'text-center' : '';
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {figures.map(({ label, value, icon, tone, note, noteTone = 'muted', onPress }) => (
+        <Card
+          key={label}
+          testID={`figure-${label}`}
+          onPress={onPress}
+          className={`max-w-full grow gap-0.5 py-3 ${layout}`}
+        >
+          <IconDisc icon={icon} tone={tone} size={32} />
+          <AppText variant="heading">{value}</AppText>
+          <AppText variant="caption" tone="muted" className={align}>
+            {label}
+          </AppText>
+          {note ? (
+            <AppText variant="caption" tone={noteTone} className={align}>
+              {note}
+            </AppText>
+          ) : null}
+        </Card>
+      ))}
+    </View>
+  );
+}

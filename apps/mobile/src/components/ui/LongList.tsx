@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { sizes } from '@/theme';
+import { ADD_BUTTON_ROOM } from './AddButton';
+
+type Props<Item> = {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** Scrolls away with the rows: figures, search, filters. */
+  header?: ReactElement;
+  empty?: ReactElement;
+  footer?: ReactElement;
+  onRefresh?: () => void;
+  refreshing?: boolean;
+  /** No gaps between the rows, for lines rather than cards. */
+  dense?: boolean;
+};
+
+const CONTENT = { paddingHorizontal: sizes.gutter, paddingBottom: ADD_BUTTON_ROOM };
+// FlashList would otherwise hold on to the first row and hide rows that a filter puts above it.
+const NO_ANCHOR = { disabled: true };
+
+/** Draws only the rows in view. It goes in a `Page` or `Sheet` with `scroll={false}`. */
+export function LongList<Item>({
+  items,
+  keyOf,
+  renderItem,
+  header,
+  empty,
+  footer,
+  onRefresh,
+  refreshing = false,
+  dense = false,
+}: Props<Item>): ReactElement {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View className={dense ? '' : 'pb-3'}>{renderItem(item)}</View>}
+      ListHeaderComponent={<View className={header ? 'gap-3 pb-3 pt-4' : 'pt-3'}>{header}</View>}
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      onRefresh={onRefresh}
+      refreshing={refreshing}
+      contentContainerStyle={CONTENT}
+      maintainVisibleContentPosition={NO_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

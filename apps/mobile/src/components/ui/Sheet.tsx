@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes } from '@/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Scrim } from './Scrim';
+
+type Props = {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** Off for a body that scrolls by itself; the sheet then takes its full height. */
+  scroll?: boolean;
+};
+
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  children,
+  footer,
+  scroll = true,
+}: Props): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Scrim onPress={onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + sizes.header }}
+      >
+        <View
+          className={`w-full max-w-narrow shrink self-center rounded-t-sheet bg-surface ${scroll ? '' : 'grow'}`}
+          style={{ paddingBottom: insets.bottom }}
+        >
+          <View className="flex-row items-center py-2 pl-gutter pr-2">
+            <AppText role="heading" variant="heading" className="flex-1">
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-4 px-gutter pb-gutter"
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View className="flex-1">{children}</View>
+          )}
+          {footer ? <View className="gap-2 px-gutter pb-4">{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

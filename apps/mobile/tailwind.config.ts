@@ -1,0 +1,31 @@
+import nativewind from 'nativewind/preset';
+import type { Config } from 'tailwindcss';
+import { colors, tones } from './src/theme/colors';
+import { radius, sizes } from './src/theme/metrics';
+import { fontNames, typeScale } from './src/theme/typography';
+
+function mapValues<In, Out>(table: Record<string, In>, convert: (value: In) => Out) {
+  return Object.fromEntries(Object.entries(table).map(([key, value]) => [key, convert(value)]));
+}
+
+const px = (value: number): string => `${value}px`;
+
+export default {
+  content: ['./src/**/*.{ts,tsx}'],
+  presets: [nativewind],
+  darkMode: 'class',
+  theme: {
+    colors: { transparent: 'transparent', ...colors, ...tones },
+    // Each weight is its own font file, so `font-bold` picks a family and never a weight.
+    fontWeight: {},
+    extend: {
+      fontFamily: mapValues(fontNames, (name) => [name, 'sans-serif']),
+      fontSize: mapValues(typeScale, ({ fontSize, lineHeight }): [string, string] => [
+        px(fontSize),
+        px(lineHeight),
+      ]),
+      borderRadius: mapValues(radius, px),
+      spacing: mapValues(sizes, px),
+    },
+  },
+} satisfies Config;
