@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { colors, radius, sizes, tones, typeScale } from '@/theme';
 import type { IconName } from './Icon';
@@ -11,6 +12,10 @@ const VARIANTS = {
 } as const;
 
 const LARGE_HEIGHT = 56;
+
+const spinner = ({ color }: { color: string }): ReactElement => (
+  <ActivityIndicator aria-hidden color={color} />
+);
 
 /** What a section, notice or empty list offers to do. */
 export type Action = { label: string; onPress: () => void };
@@ -39,8 +44,7 @@ export function Button({
   return (
     <PaperButton
       {...VARIANTS[variant]}
-      icon={icon}
-      loading={loading}
+      icon={loading ? spinner : icon}
       disabled={disabled}
       onPress={loading ? undefined : () => onPress()}
       accessibilityLabel={spokenLabel ?? label}

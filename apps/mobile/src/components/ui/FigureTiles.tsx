@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Tone } from '@/theme';
 import { AppText, type TextTone } from './AppText';
 import { Card } from './Card';
@@ -16,6 +16,9 @@ export type Figure = {
 
 export type FigureTile = Figure & { note?: string; noteTone?: TextTone };
 
+// A longer figure takes a whole row, so that it never breaks between digits.
+const LONGEST_IN_A_TILE = 11;
+
 type Props = {
   figures: readonly FigureTile[];
   /** Three across suits counts; two across leaves room for money. */
@@ -23,7 +26,8 @@ type Props = {
 };
 
 export function FigureTiles({ figures, columns = 3 }: Props): ReactElement {
-  const layout = columns === 3 ? 'min-w-[28%] basis-0 items-center px-1' : 'min-w-[48%] px-3';
+  const { fontScale } = useWindowDimensions();
+  const layout = columns === 3 ? 'basis-1/4 items-center px-1' : 'basis-2/5 px-3';
   const align = columns === 3 ? 'text-center' : '';
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -32,10 +36,12 @@ export function FigureTiles({ figures, columns = 3 }: Props): ReactElement {
           key={label}
           testID={`figure-${label}`}
           onPress={onPress}
-          className={`max-w-full grow gap-0.5 py-3 ${layout}`}
+          className={`grow gap-0.5 py-3 ${layout} ${String(value).length * fontScale > LONGEST_IN_A_TILE ? 'min-w-full' : ''}`}
         >
           <IconDisc icon={icon} tone={tone} size={32} />
-          <AppText variant="heading">{value}</AppText>
+          <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+            {value}
+          </AppText>
           <AppText variant="caption" tone="muted" className={align}>
             {label}
           </AppText>

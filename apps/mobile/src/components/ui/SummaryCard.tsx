@@ -20,7 +20,7 @@ export function SummaryCard({ title, figures }: Props): ReactElement {
               key={label}
               accessible
               role={onPress ? 'button' : 'group'}
-              aria-label={`${label}: ${value}`}
+              aria-label={`${value} ${label}`}
               {...(onPress && { onPress })}
               className={`flex-1 items-center gap-0.5 px-1 ${index > 0 ? 'border-l border-white/25' : ''} ${onPress ? 'active:opacity-60' : ''}`}
             >
