@@ -13,7 +13,7 @@ import { ConfirmHost, Icon, ToastHost, type IconName } from '../ui';
 
 void preventAutoHideAsync();
 // Off by default in a browser, where the Tab key would then reach the tabs that are not showing.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const paperSettings = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import type { Tone } from '@/theme';
+import { sizes, type Tone } from '@/theme';
 import { AppText, type TextTone } from './AppText';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -16,8 +16,8 @@ export type Figure = {
 
 export type FigureTile = Figure & { note?: string; noteTone?: TextTone };
 
-// A longer figure takes a whole row, so that it never breaks between digits.
-const LONGEST_IN_A_TILE = 11;
+const DIGIT_WIDTH = 11;
+const TILE_PADDING = 24;
 
 type Props = {
   figures: readonly FigureTile[];
@@ -26,31 +26,42 @@ type Props = {
 };
 
 export function FigureTiles({ figures, columns = 3 }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const layout = columns === 3 ? 'basis-1/4 items-center px-1' : 'basis-2/5 px-3';
+  const { fontScale, width } = useWindowDimensions();
+  const layout = columns === 3 ? 'items-center px-1' : 'px-3';
   const align = columns === 3 ? 'text-center' : '';
   return (
     <View className="flex-row flex-wrap gap-2">
       {figures.map(({ label, value, icon, tone, note, noteTone = 'muted', onPress }) => (
-        <Card
+        // A tile widens to fit its figure, so that an amount never breaks between digits.
+        <View
           key={label}
-          testID={`figure-${label}`}
-          onPress={onPress}
-          className={`grow gap-0.5 py-3 ${layout} ${String(value).length * fontScale > LONGEST_IN_A_TILE ? 'min-w-full' : ''}`}
+          className={`grow ${columns === 3 ? 'basis-1/4' : 'basis-2/5'}`}
+          style={{
+            minWidth: Math.min(
+              String(value).length * DIGIT_WIDTH * fontScale + TILE_PADDING,
+              width - 2 * sizes.gutter,
+            ),
+          }}
         >
-          <IconDisc icon={icon} tone={tone} size={32} />
-          <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-            {value}
-          </AppText>
-          <AppText variant="caption" tone="muted" className={align}>
-            {label}
-          </AppText>
-          {note ? (
-            <AppText variant="caption" tone={noteTone} className={align}>
-              {note}
+          <Card
+            testID={`figure-${label}`}
+            onPress={onPress}
+            className={`grow gap-0.5 py-3 ${layout}`}
+          >
+            <IconDisc icon={icon} tone={tone} size={32} />
+            <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+              {value}
             </AppText>
-          ) : null}
-        </Card>
+            <AppText variant="caption" tone="muted" className={align}>
+              {label}
+            </AppText>
+            {note ? (
+              <AppText variant="caption" tone={noteTone} className={align}>
+                {note}
+              </AppText>
+            ) : null}
+          </Card>
+        </View>
       ))}
     </View>
   );
