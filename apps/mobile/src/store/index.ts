@@ -1,0 +1,13 @@
+export type { Account } from './account';
+export type { AccountState } from './accountStore';
+export { noteDraftName } from './drafts/noteDrafts';
+export { AccountProvider } from './hooks/AccountProvider';
+export { attempt, showFieldErrors } from './hooks/failures';
+export * from './hooks/records';
+export { SessionContext, useAccount, useSession, useSessionState } from './hooks/session';
+export { useDraftForm, type DraftForm } from './hooks/useDraftForm';
+export * from './hooks/useFetched';
+export { useToday } from './hooks/useToday';
+export { isUpload, isWaiting, runs, targetOf, type QueuedWrite } from './queue/write';
+export { rowOf, rowsOf } from './records/table';
+export { Session } from './session/session';

@@ -1,0 +1,66 @@
+import { SYNCED_COLLECTIONS, type SyncedCollection, type SyncedRecords } from '@crm/domain';
+
+export interface Row {
+  id: string;
+}
+
+export type Shard<T> = Readonly<Record<string, T>>;
+
+/**
+ * Immutable rows by id, in shards. A change copies one shard rather than thousands of rows, and
+ * the cache rewrites only the shards that changed.
+ */
+export type Table<T> = readonly Shard<T>[];
+
+export type Tables = { readonly [C in SyncedCollection]: Table<SyncedRecords[C]> };
+
+const SHARDS = 32;
+
+export const EMPTY_SHARD: Shard<never> = {};
+export const EMPTY_TABLE: Table<never> = Array.from({ length: SHARDS }, () => EMPTY_SHARD);
+export const EMPTY_TABLES = Object.fromEntries(
+  SYNCED_COLLECTIONS.map((collection) => [collection, EMPTY_TABLE]),
+) as Record<SyncedCollection, Table<never>> as Tables;
+
+const shardOf = (id: string): number => Math.abs(parseInt(id.slice(-2), 16) || 0) % SHARDS;
+
+export function rowOf<T>(table: Table<T>, id: string): T | undefined {
+  const shard = table[shardOf(id)];
+  return shard && Object.hasOwn(shard, id) ? shard[id] : undefined;
+}
+
+const flattened = new WeakMap<Table<unknown>, unknown[]>();
+
+/** In no particular order. The same array for as long as the table is the same. */
+export function rowsOf<T>(table: Table<T>): readonly T[] {
+  if (!flattened.has(table)) flattened.set(table, table.flatMap(Object.values));
+  return flattened.get(table) as T[];
+}
+
+export function withRows<T extends Row>(
+  table: Table<T>,
+  put: readonly T[],
+  removed: readonly string[] = [],
+): Table<T> {
+  const copies = new Map<number, Record<string, T>>();
+  const copyFor = (id: string): Record<string, T> => {
+    const index = shardOf(id);
+    const copy = copies.get(index) ?? { ...table[index] };
+    copies.set(index, copy);
+    return copy;
+  };
+  for (const id of removed) if (rowOf(table, id)) delete copyFor(id)[id];
+  for (const row of put) copyFor(row.id)[row.id] = row;
+  return copies.size === 0 ? table : table.map((shard, index) => copies.get(index) ?? shard);
+}
+
+/** The same `tables` when nothing changes, so that screens do not redraw. */
+export function withChanged(
+  tables: Tables,
+  collection: SyncedCollection,
+  put: readonly Row[],
+  removed?: readonly string[],
+): Tables {
+  const table = withRows<Row>(tables[collection], put, removed);
+  return table === tables[collection] ? tables : { ...tables, [collection]: table };
+}
