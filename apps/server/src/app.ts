@@ -1,0 +1,51 @@
+import { LIMITS } from '@crm/domain';
+import compress from '@fastify/compress';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { setUpTokens } from './auth/tokens';
+import { openDatabase, type DatabasePlace } from './db/open';
+import type { Db } from './db/tables';
+import { serveApi } from './http/api';
+import { answerError } from './http/errors';
+import { serveWeb } from './http/web';
+import { ROUTES } from './routes';
+
+export interface ServerOptions extends DatabasePlace {
+  /** 127.0.0.1 unless given. */
+  host?: string;
+  /** Any free port unless given. */
+  port?: number;
+  /** The web build to serve beside the API. */
+  webDir?: string;
+  log?: FastifyServerOptions['logger'];
+  accessTokenSeconds?: number;
+  clock?: () => Date;
+}
+
+export interface RunningServer {
+  /** The API hangs from `${url}/api`. */
+  url: string;
+  db: Db;
+  app: FastifyInstance;
+  /** Finishes the requests under way, then closes the database. */
+  close(): Promise<void>;
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { host = '127.0.0.1', port = 0, log = false, clock = () => new Date() } = options;
+  const db = await openDatabase(options);
+  const app = Fastify({ logger: log, bodyLimit: LIMITS.bodyBytes, frameworkErrors: answerError });
+  app.addHook('onClose', () => db.destroy());
+  const close = (): Promise<void> => app.close();
+
+  try {
+    app.setErrorHandler(answerError);
+    await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+    const tokens = await setUpTokens(app, db, options.accessTokenSeconds);
+    await serveApi(app, { db, tokens, now: () => clock().toISOString() }, ROUTES);
+    await serveWeb(app, options.webDir);
+    return { url: await app.listen({ host, port }), db, app, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

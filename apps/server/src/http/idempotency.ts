@@ -1,0 +1,86 @@
+import { conflict, field, parse, Refusal } from '@crm/domain';
+import type { FastifyRequest } from 'fastify';
+import { object } from 'yup';
+import { digest } from '../auth/tokens';
+import type { Db } from '../db/tables';
+import type { Services } from '../services';
+
+export const idempotencyKey = field.filledText('Idempotency-Key', 200);
+
+const keyHeader = object({ 'idempotency-key': idempotencyKey });
+
+/** A write as it was sent; `path` hangs from `/api`. */
+export interface SentWrite {
+  key?: string;
+  method: string;
+  path: string;
+  body?: unknown;
+}
+
+export function sentWrite(request: FastifyRequest): SentWrite {
+  return {
+    key: parse(keyHeader, request.headers)['idempotency-key'],
+    method: request.method,
+    path: request.url.replace(/^\/api|\?.*/g, ''),
+    body: request.body,
+  };
+}
+
+function inKeyOrder(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
+}
+
+function fingerprintOf({ method, path, body }: SentWrite): string {
+  try {
+    return digest(JSON.stringify([method, path, body ?? {}], inKeyOrder));
+  } catch {
+    throw new Refusal(400, { code: 'invalid', message: 'The body is nested too deeply' });
+  }
+}
+
+/**
+ * Runs `write` in a transaction that also stores the key, with the memo that `write` returns.
+ * If the key is stored already, nothing runs and the first run's memo comes back.
+ */
+export async function writeOnce<Memo>(
+  { db, now }: Services,
+  userId: string,
+  sent: SentWrite,
+  write: (trx: Db) => Promise<Memo>,
+): Promise<Memo> {
+  const { key } = sent;
+  if (key === undefined) return db.transaction().execute(write);
+
+  const fingerprint = fingerprintOf(sent);
+  const firstRun = async (): Promise<{ memo: Memo } | undefined> => {
+    const stored = await db
+      .selectFrom('idempotencyKeys')
+      .select(['fingerprint', 'memo'])
+      .where('userId', '=', userId)
+      .where('key', '=', key)
+      .executeTakeFirst();
+    if (stored && stored.fingerprint !== fingerprint) {
+      throw conflict('key_reused', 'This Idempotency-Key was already used for another request');
+    }
+    return stored && { memo: JSON.parse(stored.memo) as Memo };
+  };
+
+  const earlier = await firstRun();
+  if (earlier) return earlier.memo;
+  try {
+    return await db.transaction().execute(async (trx) => {
+      const memo = await write(trx);
+      await trx
+        .insertInto('idempotencyKeys')
+        .values({ userId, key, fingerprint, memo: JSON.stringify(memo ?? null), createdAt: now() })
+        .execute();
+      return memo;
+    });
+  } catch (error) {
+    // A duplicate that raced this one and won makes it fail, by a rule or by the key itself.
+    const winner = await firstRun();
+    if (winner) return winner.memo;
+    throw error;
+  }
+}
