@@ -1,8 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { startServer } from './app';
 
-const { PORT, HOST, DATA_DIR, DATABASE_URL } = process.env;
-
 // Bundled, this file lies in dist/server; as source, in apps/server/src.
 const packageRoot = new URL(
   import.meta.url.endsWith('.ts') ? '../../../' : '../../',
@@ -10,10 +8,10 @@ const packageRoot = new URL(
 );
 
 const server = await startServer({
-  port: Number(PORT || 3000),
-  host: HOST || undefined,
-  dataDir: DATA_DIR || 'data',
-  databaseUrl: DATABASE_URL,
+  port: Number(process.env.PORT || 3000),
+  host: process.env.HOST || undefined,
+  dataDir: process.env.DATA_DIR || 'data',
+  databaseUrl: process.env.DATABASE_URL,
   webDir: fileURLToPath(new URL('dist/web', packageRoot)),
   log: { level: 'warn' },
 });

@@ -23,6 +23,9 @@ export function allOf(conditions: Condition[]): Condition {
 /** The rows whose fields have these values. */
 export function fieldsEqual(collection: Collection, fields: object): Condition {
   const columns = Object.entries(toColumns(collection, fields));
+  if (columns.length !== Object.values(fields).filter((value) => value !== undefined).length) {
+    throw new Error(`Not all of ${Object.keys(fields).join(', ')} are columns of ${collection}`);
+  }
   return allOf(columns.map(([name, value]) => sql`${sql.id(name)} = ${value}`));
 }
 
