@@ -14,6 +14,7 @@ export * from './reads';
 export * from './records';
 export * from './refusal';
 export * from './runCall';
+export * from './searchable';
 export * from './sight';
 export * from './statuses';
 export * from './visitNotes';

@@ -1,12 +1,3 @@
 import '../../global.css';
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
-import { AppProviders } from '@/components/layout';
 
-export default function App(): ReactElement {
-  return (
-    <AppProviders>
-      <Stack screenOptions={{ headerShown: false }} />
-    </AppProviders>
-  );
-}
+export { WholeApp as default } from '@/features/frame';

@@ -1,3 +1,4 @@
+import { searchable } from '@crm/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from './AppText';
@@ -23,12 +24,6 @@ type Props = {
 
 const MOST_WITHOUT_SEARCH = 8;
 
-const fold = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 /** Picks one of a few options, or of thousands. It is open for as long as it is rendered. */
 export function OptionSheet({
   title,
@@ -40,11 +35,11 @@ export function OptionSheet({
 }: Props): ReactElement {
   const [query, setQuery] = useState('');
   const searchTexts = useMemo(
-    () => options.map(({ label, detail = '' }) => fold(`${label} ${detail}`)),
+    () => options.map(({ label, detail = '' }) => searchable(`${label} ${detail}`)),
     [options],
   );
 
-  const wanted = fold(query.trim());
+  const wanted = searchable(query.trim());
   const matches = options.filter((_, index) => searchTexts[index]?.includes(wanted));
   const rows: Row[] =
     noneLabel && !wanted ? [{ value: null, label: noneLabel }, ...matches] : matches;

@@ -1,0 +1,1 @@
+export { MemberPages as default } from '@/features/frame';

@@ -1,0 +1,4 @@
+export { JoinScreen } from './screens/JoinScreen';
+export { ResetPasswordScreen } from './screens/ResetPasswordScreen';
+export { SignInScreen } from './screens/SignInScreen';
+export { SignUpScreen } from './screens/SignUpScreen';

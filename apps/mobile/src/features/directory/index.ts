@@ -1,0 +1,9 @@
+export { AddressLine } from './components/AddressLine';
+export { AssigneeField } from './components/AssigneeField';
+export { ContactLines } from './components/ContactLines';
+export { CustomerField } from './components/CustomerField';
+export { RecordMissing } from './components/RecordMissing';
+export { RestoredDraft } from './components/RestoredDraft';
+export { ShopTypePill } from './components/ShopTypePill';
+export { ROLE_LABELS } from './constants/roles';
+export { SHOP_TYPES } from './constants/shopTypes';

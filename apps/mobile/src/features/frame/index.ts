@@ -1,0 +1,3 @@
+export { MemberPages } from './screens/MemberPages';
+export { UnknownAddress } from './screens/UnknownAddress';
+export { WholeApp } from './screens/WholeApp';

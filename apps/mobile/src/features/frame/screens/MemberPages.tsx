@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { HeaderSlots } from '@/components/layout';
+import { SyncButton } from '@/features/sync';
+import { AccountProvider, useSession, useSessionState } from '@/store';
+import { MemberMenu } from '../components/MemberMenu';
+import { Watchers } from '../components/Watchers';
+
+/** The frame around every signed-in screen. */
+export function MemberPages(): ReactElement | null {
+  const { account } = useSession();
+  const { phase } = useSessionState();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const [slots] = useState({ right: <SyncButton />, openMenu: () => setMenuOpen(true) });
+  if (phase !== 'ready' || !account) return null;
+  return (
+    <AccountProvider key={account.store.getState().records.me.id} account={account}>
+      <HeaderSlots value={slots}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </HeaderSlots>
+      <MemberMenu visible={menuOpen} onClose={() => setMenuOpen(false)} />
+      <Watchers />
+    </AccountProvider>
+  );
+}

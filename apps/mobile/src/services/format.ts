@@ -1,0 +1,35 @@
+import type { Day, Instant } from '@crm/domain';
+import moment from 'moment';
+
+/** "Wed, Jan 6", with the year when it is not this one. */
+export function formatDay(when: Day | Instant): string {
+  const day = moment(when);
+  return day.format(day.isSame(moment(), 'year') ? 'ddd, MMM D' : 'MMM D, YYYY');
+}
+
+export function formatTime(at: Instant): string {
+  return moment(at).format('h:mm A');
+}
+
+export function formatDayTime(at: Instant): string {
+  return `${formatDay(at)}, ${formatTime(at)}`;
+}
+
+/** "5 minutes ago". A time from another device's faster clock reads as now. */
+export function formatAgo(at: Instant): string {
+  return moment.min(moment(at), moment()).fromNow();
+}
+
+const moneyFormats = new Map<string, Intl.NumberFormat>();
+
+export function formatMoney(amount: number, currency: string): string {
+  const format =
+    moneyFormats.get(currency) ?? new Intl.NumberFormat('en-US', { style: 'currency', currency });
+  moneyFormats.set(currency, format);
+  return format.format(amount);
+}
+
+/** "1 visit", "1,200 visits". */
+export function countOf(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
