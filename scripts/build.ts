@@ -26,6 +26,8 @@ async function buildServer(): Promise<void> {
 
 async function buildWeb(): Promise<void> {
   await runExpo(['export', '--platform', 'web', '--output-dir', webDir]);
+  const { addOfflineSupport } = await import('./support/offline-web');
+  await addOfflineSupport(webDir);
 }
 
 const targets: Target[] = [

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, IconDisc, Notice } from '@/components/ui';
+import { appUpdates } from '@/services/appUpdates';
 import { countOf, formatDayTime, formatTime } from '@/services/format';
 import { useAccountState } from '@/store';
 import { useSyncSummary } from '../hooks/useSyncSummary';
+import { useUpdateReady } from '../hooks/useUpdateReady';
 
 export function SyncOverview(): ReactElement {
   const { label, icon, tone } = useSyncSummary();
   const { text, photos, lastSyncAt, queueUnsaved, unreadableWrites } = useAccountState(
     ({ sync }) => sync,
   );
+  const updateReady = useUpdateReady();
   const trouble = text.trouble ?? photos.trouble;
   return (
     <Card className="gap-3 p-4">
@@ -33,6 +36,12 @@ export function SyncOverview(): ReactElement {
         <Notice
           kind="error"
           message="This device could not store your latest work. Keep the app open until it has synced, and free some space."
+        />
+      )}
+      {updateReady && !queueUnsaved && (
+        <Notice
+          message="A new version is ready. Your work is kept when you reload."
+          action={{ label: 'Reload', onPress: appUpdates.reload }}
         />
       )}
       {unreadableWrites > 0 && (

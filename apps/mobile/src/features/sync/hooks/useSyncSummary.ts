@@ -3,6 +3,7 @@ import type { IconName } from '@/components/ui';
 import { useAccountState, type AccountState } from '@/store';
 import type { Tone } from '@/theme';
 import { notSentCount, waitingCount } from './counts';
+import { useUpdateReady } from './useUpdateReady';
 
 export interface SyncSummary {
   label: string;
@@ -10,6 +11,13 @@ export interface SyncSummary {
   tone: Tone;
   count: number;
 }
+
+const UPDATE_READY: SyncSummary = {
+  label: 'New version',
+  icon: 'arrow-up-circle',
+  tone: 'blue',
+  count: 0,
+};
 
 function summarize(state: AccountState): SyncSummary {
   const { text, queueUnsaved, lastSyncAt } = state.sync;
@@ -34,5 +42,6 @@ function summarize(state: AccountState): SyncSummary {
 
 /** The one thing most worth knowing about sync. */
 export function useSyncSummary(): SyncSummary {
-  return useAccountState(summarize, shallowEqual);
+  const summary = useAccountState(summarize, shallowEqual);
+  return useUpdateReady() && summary.tone === 'green' ? UPDATE_READY : summary;
 }

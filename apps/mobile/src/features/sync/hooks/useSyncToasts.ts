@@ -1,11 +1,16 @@
 import { useEffect } from 'react';
 import { showToast } from '@/services/toast';
 import { useAccountState } from '@/store';
+import { useUpdateReady } from './useUpdateReady';
 
-/** Tells the user, wherever they are, when their work is refused or could not be stored. */
+/** Tells the user, wherever they are, of refused or unstored work, and of a new version. */
 export function useSyncToasts(): void {
   const refusal = useAccountState(({ sync }) => sync.refusal);
   const unsaved = useAccountState(({ sync }) => sync.queueUnsaved);
+  const updateReady = useUpdateReady();
+  useEffect(() => {
+    if (updateReady) showToast('A new version is ready. Open Sync to start it.', 'info');
+  }, [updateReady]);
   useEffect(() => {
     if (refusal) showToast(`Not sent: ${refusal.message}`, 'error');
   }, [refusal]);
