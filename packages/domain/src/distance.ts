@@ -1,4 +1,4 @@
-import type { Visit } from './records';
+import type { Customer, Visit } from './records';
 
 export interface Point {
   lat: number;
@@ -39,4 +39,20 @@ export function locationVerdict(
   if (checkInDistanceM === null) return 'no_pin';
   if (checkInDistanceM <= AT_SHOP_M) return 'at_shop';
   return checkInDistanceM - (checkInAccuracyM ?? 0) <= AT_SHOP_M ? 'far_approximate' : 'far';
+}
+
+/** A check-in's fix, where it is good enough to become the location of a shop that needs one. */
+export function betterPin(
+  visit: Pick<
+    Visit,
+    'checkInLat' | 'checkInLng' | 'checkInAccuracyM' | 'checkInMocked'
+  >,
+  customer: Pick<Customer, 'lat' | 'lng'>,
+): Point | null {
+  const fix = pointOf(visit.checkInLat, visit.checkInLng);
+  if (!fix || visit.checkInMocked || (visit.checkInAccuracyM ?? Infinity) > PIN_ACCURACY_M) {
+    return null;
+  }
+  const pin = pointOf(customer.lat, customer.lng);
+  return !pin || distanceM(fix, pin) > AT_SHOP_M ? fix : null;
 }

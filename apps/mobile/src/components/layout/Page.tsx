@@ -1,6 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/theme';
 import { ADD_BUTTON_ROOM, AddButton, type Action } from '../ui';
@@ -14,6 +14,7 @@ type Props = {
   onBack?: () => void;
   /** Off for a body that scrolls by itself, which then gets no padding either. */
   scroll?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** The main buttons, fixed above the keyboard and the home bar. */
   footer?: ReactNode;
   /** The round "+" button. */
@@ -30,6 +31,7 @@ export function Page({
   tab = false,
   onBack,
   scroll = true,
+  scrollRef,
   footer,
   add,
   onRefresh,
@@ -45,6 +47,7 @@ export function Page({
       <View className="flex-1">
         {scroll ? (
           <KeyboardAwareScrollView
+            ref={scrollRef}
             bottomOffset={(footer ? footerHeight : 0) + sizes.gutter}
             keyboardShouldPersistTaps="handled"
             refreshControl={

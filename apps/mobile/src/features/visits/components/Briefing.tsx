@@ -1,0 +1,63 @@
+import type { Customer } from '@crm/domain';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Card, Section } from '@/components/ui';
+import { AddressLine, ContactLines } from '@/features/directory';
+import { formatDayTime } from '@/services/format';
+import { useRecord, useRecordsWhere } from '@/store';
+import { useMemberName } from '../hooks/useMemberName';
+import { LastNotes } from './LastNotes';
+
+type Props = { visitId: string; customerId: string };
+
+/** What a rep wants to know before walking in. All of it is on the phone. */
+export const Briefing = memo(function Briefing({ visitId, customerId }: Props): ReactElement {
+  const customer = useRecord('customers', customerId);
+  if (!customer) {
+    return (
+      <AppText variant="detail" tone="muted">
+        This shop is no longer assigned to you, so its details are not shown.
+      </AppText>
+    );
+  }
+  return (
+    <>
+      <ShopCard customer={customer} />
+      <LastNotes customerId={customerId} except={visitId} />
+    </>
+  );
+});
+
+function ShopCard({ customer }: { customer: Customer }): ReactElement {
+  const mover = useMemberName(customer.pinMovedBy);
+  const contacts = [...useRecordsWhere('contacts', (each) => each.customerId === customer.id)];
+  contacts.sort((a, b) => a.name.localeCompare(b.name));
+  const details = {
+    label: 'View customer',
+    onPress: () => router.navigate(`/customers/${customer.id}`),
+  };
+  return (
+    <Section title="Shop and contacts" action={details}>
+      <Card className="px-4 py-2">
+        <AddressLine customer={customer} />
+        <ContactLines name={customer.name} phone={customer.phone} />
+        <AppText variant="caption" tone="muted" className="py-2">
+          Account {customer.accountNo}
+          {customer.pinMovedAt &&
+            customer.lat !== null &&
+            ` · Location set by ${mover}, ${formatDayTime(customer.pinMovedAt)}`}
+        </AppText>
+        {contacts.map((contact) => (
+          <View key={contact.id} className="border-t border-line pt-3">
+            <AppText variant="strong">
+              {contact.name}
+              {contact.role ? <AppText tone="muted"> · {contact.role}</AppText> : null}
+            </AppText>
+            <ContactLines {...contact} />
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,69 @@
+import { addDays, localInstant, type Visit } from '@crm/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui';
+import { formatDay } from '@/services/format';
+import { useAccount, useRecord, useRecordsWhere, useToday } from '@/store';
+import { planNext } from '../visiting';
+import { DateSheet } from './DateSheet';
+
+const earliest = (visits: readonly Visit[]): Visit | undefined =>
+  [...visits].sort((a, b) => a.scheduledAt.localeCompare(b.scheduledAt))[0];
+
+type Props = { visit: Visit };
+
+/** After a visit: the next one to this shop, and the day's next stop. */
+export function OnwardBar({ visit }: Props): ReactElement {
+  const account = useAccount();
+  const today = useToday();
+  const customer = useRecord('customers', visit.customerId);
+  const [dating, setDating] = useState(false);
+  const planned = useRecordsWhere(
+    'visits',
+    ({ status, repId }) => status === 'planned' && repId === visit.repId,
+  );
+  const dayStart = localInstant(today, '00:00');
+  const dayEnd = localInstant(addDays(today, 1), '00:00');
+  const ahead = planned.filter(({ scheduledAt }) => scheduledAt >= dayStart);
+  const nextHere = earliest(ahead.filter(({ customerId }) => customerId === visit.customerId));
+  const nextStop = earliest(ahead.filter(({ scheduledAt }) => scheduledAt < dayEnd));
+  const goTo = ({ id }: Visit): void => router.replace(`/visits/${id}`);
+
+  return (
+    <>
+      {nextHere && (
+        <Button
+          variant="secondary"
+          icon="calendar-outline"
+          label={`Next visit: ${formatDay(nextHere.scheduledAt)}`}
+          onPress={() => goTo(nextHere)}
+        />
+      )}
+      {!nextHere && customer && !customer.archived && (
+        <Button
+          variant="secondary"
+          icon="calendar-outline"
+          label="Plan the next visit"
+          onPress={() => setDating(true)}
+        />
+      )}
+      {nextStop ? (
+        <Button large label={`Next: ${nextStop.customerName}`} onPress={() => goTo(nextStop)} />
+      ) : (
+        <Button large label="Back to Today" onPress={() => router.dismissTo('/')} />
+      )}
+      {dating && (
+        <DateSheet
+          visit={visit}
+          title="Next visit"
+          confirmLabel="Plan visit"
+          onChoose={(at) => {
+            planNext(account, visit, at);
+            setDating(false);
+          }}
+          onClose={() => setDating(false)}
+        />
+      )}
+    </>
+  );
+}

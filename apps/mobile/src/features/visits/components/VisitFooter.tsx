@@ -1,0 +1,59 @@
+import type { Visit } from '@crm/domain';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Button, TextLink } from '@/components/ui';
+import { useAccount } from '@/store';
+import { checkIn } from '../visiting';
+import { CheckInButton } from './CheckInButton';
+import { CheckOutBar } from './CheckOutBar';
+import { CloseVisitSheet } from './CloseVisitSheet';
+import { OnwardBar } from './OnwardBar';
+
+type Props = { visit: Visit };
+
+/** The rep's main buttons. While a keyboard is up they give their room to the text. */
+export function RepFooter({ visit }: Props): ReactElement {
+  const account = useAccount();
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
+  return (
+    <>
+      {typing && (
+        <View className="-my-3 items-end">
+          <TextLink label="Done typing" onPress={() => Keyboard.dismiss()} />
+        </View>
+      )}
+      <View className="gap-2" style={{ display: typing ? 'none' : 'flex' }}>
+        {visit.status === 'planned' ? (
+          <CheckInButton
+            label="Check in"
+            isStarted={(open) => open.id === visit.id}
+            start={() => checkIn(account, visit.id)}
+          />
+        ) : visit.status === 'in_progress' ? (
+          <CheckOutBar visit={visit} />
+        ) : (
+          <OnwardBar visit={visit} />
+        )}
+      </View>
+    </>
+  );
+}
+
+/** How a manager ends a visit that its rep left in progress. */
+export function ManagerFooter({ visit }: Props): ReactElement {
+  const [closing, setClosing] = useState(false);
+  return (
+    <>
+      <Button large variant="secondary" label="Close this visit" onPress={() => setClosing(true)} />
+      {closing && (
+        <CloseVisitSheet
+          visit={visit}
+          title="Close this visit"
+          message="Choose its outcome. The visit will show that you closed it."
+          onClose={() => setClosing(false)}
+        />
+      )}
+    </>
+  );
+}

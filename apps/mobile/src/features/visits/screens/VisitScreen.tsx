@@ -1,0 +1,64 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { Page } from '@/components/layout';
+import { Notice } from '@/components/ui';
+import { RecordMissing } from '@/features/directory';
+import { useMe, useRecord } from '@/store';
+import { Briefing } from '../components/Briefing';
+import { FollowUpTiles } from '../components/FollowUpTiles';
+import { LocationResult } from '../components/LocationResult';
+import { PlanTiles } from '../components/PlanTiles';
+import { ManagerFooter, RepFooter } from '../components/VisitFooter';
+import { VisitHeader } from '../components/VisitHeader';
+import { VisitMarks } from '../components/VisitMarks';
+import { VisitNotes } from '../components/VisitNotes';
+import { useShownVisit } from '../hooks/useShownVisit';
+
+export function VisitScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // Keyed, so that one visit's text and outcome can never carry over to another.
+  return <VisitPage key={id} id={id} />;
+}
+
+function VisitPage({ id }: { id: string }): ReactElement {
+  const { fetched, visit, editable, gone } = useShownVisit(id);
+  const me = useMe();
+  const customer = useRecord('customers', visit?.customerId);
+  const scroll = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // The editor opens at the top, wherever the rep had read down to.
+  useEffect(() => {
+    if (editable) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [editable]);
+
+  if (!visit) return <RecordMissing title="Visit" fetched={fetched} />;
+  const mine = visit.repId === me.id;
+  const started = visit.checkInAt !== null;
+  const footer = mine ? (
+    <RepFooter visit={visit} />
+  ) : (
+    visit.status === 'in_progress' && <ManagerFooter visit={visit} />
+  );
+
+  return (
+    <Page title="Visit" scrollRef={scroll} footer={!gone && footer}>
+      <VisitHeader visit={visit} showRep={!mine} />
+      {gone && (
+        <Notice
+          kind="warning"
+          title="This visit is no longer in your schedule"
+          message="It was deleted or given to someone else. Whatever you type here is kept."
+        />
+      )}
+      {started && <LocationResult visit={visit} mine={mine} />}
+      <VisitMarks visit={visit} />
+      {(editable || started || visit.notes !== '') && (
+        <VisitNotes visit={visit} editable={editable} />
+      )}
+      {started && customer && <FollowUpTiles visitId={id} customerId={customer.id} />}
+      <Briefing visitId={id} customerId={visit.customerId} />
+      {visit.status === 'planned' && !gone && <PlanTiles visit={visit} />}
+    </Page>
+  );
+}
