@@ -43,10 +43,7 @@ export function locationVerdict(
 
 /** A check-in's fix, where it is good enough to become the location of a shop that needs one. */
 export function betterPin(
-  visit: Pick<
-    Visit,
-    'checkInLat' | 'checkInLng' | 'checkInAccuracyM' | 'checkInMocked'
-  >,
+  visit: Pick<Visit, 'checkInLat' | 'checkInLng' | 'checkInAccuracyM' | 'checkInMocked'>,
   customer: Pick<Customer, 'lat' | 'lng'>,
 ): Point | null {
   const fix = pointOf(visit.checkInLat, visit.checkInLng);

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useSyncToasts } from '@/features/sync';
+import { HeldCheckInPrompt } from '@/features/visits';
 
 /** What runs for as long as someone is signed in, whichever screen they are on. */
-export function Watchers(): ReactElement | null {
+export function Watchers(): ReactElement {
   useSyncToasts();
-  return null;
+  return <HeldCheckInPrompt />;
 }

@@ -11,7 +11,7 @@ const MIN_HEIGHT = 120;
 const SHARE_OF_SCREEN = 0.22;
 
 // Plain styles rather than classes, which would be worked out again at each keystroke.
-const { box } = StyleSheet.create({
+const styles = StyleSheet.create({
   box: {
     ...typeScale.body,
     fontFamily: fontFamily('regular'),
@@ -41,7 +41,7 @@ export const NotesEditor = memo(function NotesEditor({ visitId, stored }: Props)
         value={text}
         placeholder="Who did you see? What do they need?"
         placeholderTextColor={colors.muted}
-        style={[box, { height }]}
+        style={[styles.box, { height }]}
       />
       <NotesStatusLine
         visitId={visitId}

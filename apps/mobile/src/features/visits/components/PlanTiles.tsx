@@ -59,7 +59,12 @@ export function PlanTiles({ visit }: Props): ReactElement {
             tone: 'amber',
             onPress: () => void askToCancel(),
           },
-          { label: 'Delete', icon: 'trash-outline', tone: 'red', onPress: () => void askToDelete() },
+          {
+            label: 'Delete',
+            icon: 'trash-outline',
+            tone: 'red',
+            onPress: () => void askToDelete(),
+          },
         ]}
       />
       {dating && (

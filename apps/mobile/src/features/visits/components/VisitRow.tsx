@@ -19,7 +19,10 @@ export const VisitRow = memo(function VisitRow({ visit, showDay, showRep }: Prop
     .filter(Boolean)
     .join(' · ');
   return (
-    <Card onPress={() => showVisit(visit.id)} className="flex-row items-center gap-2 py-3 pl-4 pr-2">
+    <Card
+      onPress={() => showVisit(visit.id)}
+      className="flex-row items-center gap-2 py-3 pl-4 pr-2"
+    >
       <View className="flex-1 gap-1.5">
         <View className="flex-row items-baseline gap-2">
           <AppText variant="label" tone="brand">

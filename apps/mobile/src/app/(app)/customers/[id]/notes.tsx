@@ -1,0 +1,1 @@
+export { NoteHistoryScreen as default } from '@/features/visits';
