@@ -1,8 +1,11 @@
 export * from './accounts';
+export * from './agenda';
 export { callFor, type Command, type InputOf } from './command';
 export { commands } from './commands';
 export { mayBeAssigned } from './commands/assignment';
 export { accountKey } from './commands/customers';
+export * from './customerFilters';
+export * from './customerSearch';
 export * from './days';
 export * from './distance';
 export * as field from './fields';

@@ -7,6 +7,7 @@ export * from './hooks/records';
 export { SessionContext, useAccount, useSession, useSessionState } from './hooks/session';
 export { useDraftForm, type DraftForm } from './hooks/useDraftForm';
 export * from './hooks/useFetched';
+export { usePullToRefresh } from './hooks/usePullToRefresh';
 export { useToday } from './hooks/useToday';
 export { isUpload, isWaiting, runs, targetOf, type QueuedWrite } from './queue/write';
 export { rowOf, rowsOf } from './records/table';

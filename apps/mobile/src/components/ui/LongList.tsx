@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { sizes } from '@/theme';
 import { ADD_BUTTON_ROOM } from './AddButton';
@@ -16,6 +16,11 @@ type Props<Item> = {
   refreshing?: boolean;
   /** No gaps between the rows, for lines rather than cards. */
   dense?: boolean;
+  /** Where rows differ in shape, each is reused only for its own kind. */
+  kindOf?: (item: Item) => string;
+  /** The row at the top when the list first shows. */
+  startAt?: number;
+  ref?: Ref<FlashListRef<Item>>;
 };
 
 const CONTENT = { paddingHorizontal: sizes.gutter, paddingBottom: ADD_BUTTON_ROOM };
@@ -33,10 +38,16 @@ export function LongList<Item>({
   onRefresh,
   refreshing = false,
   dense = false,
+  kindOf,
+  startAt,
+  ref,
 }: Props<Item>): ReactElement {
   return (
     <FlashList
+      ref={ref}
       data={items}
+      getItemType={kindOf}
+      initialScrollIndex={startAt}
       keyExtractor={keyOf}
       renderItem={({ item }) => <View className={dense ? '' : 'pb-3'}>{renderItem(item)}</View>}
       ListHeaderComponent={<View className={header ? 'gap-3 pb-3 pt-4' : 'pt-3'}>{header}</View>}
