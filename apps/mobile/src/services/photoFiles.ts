@@ -5,6 +5,8 @@ export interface PhotoFiles {
   /** Copies a JPEG out of the picker's cache, which the system may purge at any time. */
   keep(id: string, uri: string): Promise<void>;
   read(id: string): Promise<UploadFile | null>;
+  /** The address from which an image view can show it, while it is kept. */
+  uriOf(id: string): Promise<string | null>;
   release(id: string): Promise<void>;
 }
 
@@ -18,6 +20,10 @@ export const photoFiles: PhotoFiles = {
   async read(id) {
     const file = fileOf(id);
     return file.exists ? { uri: file.uri, name: file.name, type: 'image/jpeg' } : null;
+  },
+  async uriOf(id) {
+    const file = fileOf(id);
+    return file.exists ? file.uri : null;
   },
   async release(id) {
     const file = fileOf(id);

@@ -1,0 +1,1 @@
+export { IssueRow } from './components/IssueRow';

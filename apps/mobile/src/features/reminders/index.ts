@@ -1,0 +1,2 @@
+export { ReminderOffer } from './components/ReminderOffer';
+export { ReminderSettings } from './components/ReminderSettings';

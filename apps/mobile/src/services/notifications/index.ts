@@ -1,0 +1,2 @@
+export { notifier } from './notifier';
+export type { Announcement, NotifyPermission, TimedAnnouncement } from './types';
