@@ -1,0 +1,68 @@
+import { LIMITS } from '@crm/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { DateTimeField, FieldFrame, NumberField, TextField } from '@/components/form';
+import { Page } from '@/components/layout';
+import { AppText, Button, Notice } from '@/components/ui';
+import { AssigneeField, CustomerField, RestoredDraft } from '@/features/directory';
+import { useMe, useRecords } from '@/store';
+import { useVisitForm, type VisitStart } from '../hooks/useVisitForm';
+
+export function VisitForm(start: VisitStart): ReactElement {
+  const { visit } = start;
+  const me = useMe();
+  const anyCustomer = useRecords('customers').length > 0;
+  const draft = useVisitForm(start);
+  const { control } = draft.form;
+  const customerId = useWatch({ control, name: 'customerId' });
+
+  return (
+    <Page
+      title={visit ? 'Edit visit' : 'New visit'}
+      footer={<Button label="Save" onPress={draft.submit} />}
+    >
+      <RestoredDraft draft={draft} />
+      {!visit && !anyCustomer && (
+        <Notice
+          message="A visit needs a customer, and you have none yet."
+          action={{ label: 'Add a customer', onPress: () => router.replace('/customers/new') }}
+        />
+      )}
+      {visit ? (
+        <AppText variant="heading">{visit.customerName}</AppText>
+      ) : (
+        <CustomerField control={control} name="customerId" />
+      )}
+      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+        <View className="grow basis-40">
+          <DateTimeField control={control} name="day" label="Date" mode="date" />
+        </View>
+        <View className="grow basis-40">
+          <DateTimeField control={control} name="time" label="Start time" mode="time" />
+        </View>
+      </View>
+      <NumberField
+        control={control}
+        name="durationMin"
+        label="Duration"
+        kind="whole"
+        hint={`In minutes, from ${LIMITS.visitMinutesMin} to ${LIMITS.visitMinutesMax}`}
+      />
+      <TextField
+        control={control}
+        name="purpose"
+        label="Purpose"
+        placeholder="Such as a stock check"
+      />
+      {me.role === 'manager' ? (
+        <AssigneeField control={control} name="repId" customerId={customerId} />
+      ) : (
+        <FieldFrame label="Assignee">
+          <AppText>{me.displayName}</AppText>
+        </FieldFrame>
+      )}
+    </Page>
+  );
+}

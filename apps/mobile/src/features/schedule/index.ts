@@ -1,0 +1,2 @@
+export { EditVisitScreen, NewVisitScreen } from './screens/VisitFormScreens';
+export { WeekScreen } from './screens/WeekScreen';
