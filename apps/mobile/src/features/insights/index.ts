@@ -1,0 +1,2 @@
+export { CustomerSales } from './components/CustomerSales';
+export { InsightsScreen } from './screens/InsightsScreen';
