@@ -9,6 +9,8 @@ import { Notice } from './Notice';
 function renderToast({
   type,
   text1 = '',
+  text2,
+  onPress,
   isVisible,
   hide,
 }: ToastConfigParams<unknown>): ReactElement | null {
@@ -17,11 +19,14 @@ function renderToast({
   return (
     <Pressable
       testID="toast"
-      onPress={() => hide()}
+      onPress={() => {
+        hide();
+        onPress();
+      }}
       className="w-11/12 max-w-narrow rounded-control"
       style={shadows.floating}
     >
-      <Notice kind={type as ToastKind} message={text1} />
+      <Notice kind={type as ToastKind} title={text2} message={text1} />
     </Pressable>
   );
 }

@@ -2,6 +2,7 @@ export { AddressLine } from './components/AddressLine';
 export { AssigneeField } from './components/AssigneeField';
 export { ContactLines } from './components/ContactLines';
 export { CustomerField } from './components/CustomerField';
+export { OlderRecords } from './components/OlderRecords';
 export { PriorityPill } from './components/PriorityPill';
 export { RecordMissing } from './components/RecordMissing';
 export { RepFilter } from './components/RepFilter';

@@ -1,2 +1,3 @@
 export { ReminderOffer } from './components/ReminderOffer';
 export { ReminderSettings } from './components/ReminderSettings';
+export { ReminderWatcher } from './components/ReminderWatcher';
