@@ -1,0 +1,57 @@
+import { CUSTOMER_TYPES, NOT_VISITED_DAYS } from '@crm/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { FilterPills, Pill, SearchField } from '@/components/ui';
+import { RepFilter, SHOP_TYPES } from '@/features/directory';
+import { useIsManager } from '@/store';
+import type { ShopSearch } from '../hooks/useShopSearch';
+
+type Props = { search: ShopSearch };
+
+export function ShopFilters({ search }: Props): ReactElement {
+  const { filters, changeFilters, countWith } = search;
+  const isManager = useIsManager();
+  const anyArchived = filters.archived || search.all.some((customer) => customer.archived);
+  return (
+    <>
+      <SearchField
+        label="Search customers"
+        placeholder="Name, account, contact, phone"
+        value={search.query}
+        onChange={search.setQuery}
+      />
+      <FilterPills
+        label="Type"
+        options={[null, ...CUSTOMER_TYPES].map((type) => ({
+          value: type,
+          label: type ? SHOP_TYPES[type].label : 'All',
+          count: countWith({ type }),
+        }))}
+        value={filters.type}
+        onChange={(type) => changeFilters({ type })}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        {isManager && (
+          <RepFilter
+            withUnassigned
+            value={filters.rep}
+            onChange={(rep) => changeFilters({ rep })}
+          />
+        )}
+        <Pill
+          label={`Not visited in ${NOT_VISITED_DAYS}+ days`}
+          count={countWith({ notVisited: true })}
+          checked={filters.notVisited}
+          onPress={() => changeFilters({ notVisited: !filters.notVisited })}
+        />
+        {anyArchived && (
+          <Pill
+            label="Archived"
+            checked={filters.archived}
+            onPress={() => changeFilters({ archived: !filters.archived })}
+          />
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Customer } from '@crm/domain';
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText, Avatar, Card, Icon, IconLine } from '@/components/ui';
+import { useHolderName } from '@/store';
+import { LastVisitLine } from './LastVisitLine';
+import { ShopPills } from './ShopPills';
+
+type Props = {
+  customer: Customer;
+  showRep: boolean;
+  /** While several are being chosen: whether this one is. */
+  checked?: boolean;
+  onPress: (customerId: string) => void;
+};
+
+export const ShopRow = memo(function ShopRow({
+  customer,
+  showRep,
+  checked,
+  onPress,
+}: Props): ReactElement {
+  const repName = useHolderName(customer.assignedRepId);
+  const choosing = checked !== undefined;
+  return (
+    <Pressable
+      role={choosing ? 'checkbox' : 'button'}
+      aria-checked={checked}
+      onPress={() => onPress(customer.id)}
+      className="active:opacity-60"
+    >
+      <Card className="flex-row items-center gap-3 p-3">
+        {choosing ? (
+          <View className="w-touch items-center">
+            <Icon name={checked ? 'checkbox' : 'square-outline'} size={28} tone="brand" />
+          </View>
+        ) : (
+          <Avatar name={customer.name} />
+        )}
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+            <AppText variant="strong" numberOfLines={2} className="shrink">
+              {customer.name}
+            </AppText>
+            <ShopPills customer={customer} />
+          </View>
+          <IconLine
+            icon="location-outline"
+            text={customer.address || 'No address'}
+            numberOfLines={1}
+          />
+          <LastVisitLine customer={customer} />
+          {showRep && <IconLine icon="person-outline" text={repName} numberOfLines={1} />}
+        </View>
+      </Card>
+    </Pressable>
+  );
+});

@@ -1,0 +1,39 @@
+import { inTimeOrder, isOpenIssue, type Issue, type Task, type Visit } from '@crm/domain';
+import { useHistory, useRecordsWhere } from '@/store';
+
+export type ShopHistory = {
+  upcoming: Visit[];
+  past: Visit[];
+  issues: Issue[];
+  tasks: Task[];
+  /** Set while records from before the phone's window could not be loaded. */
+  retry: (() => void) | undefined;
+};
+
+export function useShopHistory(customerId: string): ShopHistory {
+  const filters = { customerId };
+  const older = [
+    useHistory('visits', filters),
+    useHistory('issues', filters),
+    useHistory('tasks', filters),
+  ];
+  const here = (record: { customerId: string | null }): boolean => record.customerId === customerId;
+  const visits = inTimeOrder(useRecordsWhere('visits', here));
+  const isAhead = ({ status }: Visit): boolean => status === 'planned' || status === 'in_progress';
+  return {
+    upcoming: visits.filter(isAhead),
+    past: visits.filter((visit) => !isAhead(visit)).reverse(),
+    issues: [...useRecordsWhere('issues', here)].sort(
+      (a, b) =>
+        Number(isOpenIssue(b)) - Number(isOpenIssue(a)) || b.createdAt.localeCompare(a.createdAt),
+    ),
+    tasks: [...useRecordsWhere('tasks', here)].sort(
+      (a, b) =>
+        Number(a.status === 'done') - Number(b.status === 'done') ||
+        a.dueDate.localeCompare(b.dueDate),
+    ),
+    retry: older.some(({ error }) => error)
+      ? () => older.forEach(({ reload }) => reload())
+      : undefined,
+  };
+}

@@ -1,0 +1,73 @@
+import {
+  filterCustomers,
+  indexCustomers,
+  inNameOrder,
+  NO_CUSTOMER_FILTERS,
+  searchCustomers,
+  type Customer,
+  type CustomerFilters,
+  type CustomerIndex,
+} from '@crm/domain';
+import { useEffect, useMemo, useState } from 'react';
+import { useRecords, useToday } from '@/store';
+
+export type ShopSearch = {
+  query: string;
+  setQuery: (query: string) => void;
+  filters: CustomerFilters;
+  changeFilters: (change: Partial<CustomerFilters>) => void;
+  clear: () => void;
+  /** Every customer, archived ones too. */
+  all: readonly Customer[];
+  shops: readonly Customer[];
+  /** How many would show after this change to the filters. */
+  countWith: (change: Partial<CustomerFilters>) => number;
+};
+
+const INDEX_AFTER_MS = 300;
+
+function lazily(build: () => CustomerIndex): () => CustomerIndex {
+  let index: CustomerIndex | undefined;
+  return () => (index ??= build());
+}
+
+export function useShopSearch(): ShopSearch {
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(NO_CUSTOMER_FILTERS);
+  const customers = useRecords('customers');
+  const contacts = useRecords('contacts');
+  const members = useRecords('members');
+  const today = useToday();
+
+  const all = useMemo(() => inNameOrder(customers), [customers]);
+  const index = useMemo(() => lazily(() => indexCustomers(all, contacts)), [all, contacts]);
+  // Built in the pause between the list's showing and the first keystroke, so neither waits for it.
+  useEffect(() => {
+    const timer = setTimeout(index, INDEX_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [index]);
+
+  const found = useMemo(
+    () => (query.trim() ? searchCustomers(all, index(), query) : all),
+    [all, index, query],
+  );
+  const shops = useMemo(
+    () => filterCustomers(found, filters, { today, members }),
+    [found, filters, today, members],
+  );
+
+  return {
+    query,
+    setQuery,
+    filters,
+    changeFilters: (change) => setFilters({ ...filters, ...change }),
+    clear() {
+      setQuery('');
+      setFilters(NO_CUSTOMER_FILTERS);
+    },
+    all,
+    shops,
+    countWith: (change) =>
+      filterCustomers(found, { ...filters, ...change }, { today, members }).length,
+  };
+}

@@ -1,0 +1,43 @@
+import type { Customer } from '@crm/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Page } from '@/components/layout';
+import { RecordMissing } from '@/features/directory';
+import { CheckInNowButton, LastNotes } from '@/features/visits';
+import { useIsManager, useOpenedRecord, usePullToRefresh } from '@/store';
+import { ArchivedNotice } from '../components/ArchivedNotice';
+import { ManagerActions } from '../components/ManagerActions';
+import { ShopActions } from '../components/ShopActions';
+import { ShopActivity } from '../components/ShopActivity';
+import { ShopContacts } from '../components/ShopContacts';
+import { ShopFacts } from '../components/ShopFacts';
+import { useShopHistory } from '../hooks/useShopHistory';
+
+export function ShopScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const opened = useOpenedRecord('customers', id);
+  if (!opened.answer) return <RecordMissing title="Customer" fetched={opened} />;
+  return <Shop key={id} customer={opened.answer} />;
+}
+
+function Shop({ customer }: { customer: Customer }): ReactElement {
+  const { id, archived } = customer;
+  const history = useShopHistory(id);
+  const isManager = useIsManager();
+  const refresh = usePullToRefresh();
+  return (
+    <Page
+      title="Customer"
+      footer={!archived && <CheckInNowButton customer={customer} />}
+      {...refresh}
+    >
+      {archived && <ArchivedNotice customerId={id} />}
+      <ShopFacts customer={customer} />
+      <ShopActions customerId={id} />
+      <ShopContacts customerId={id} />
+      <LastNotes customerId={id} />
+      <ShopActivity customerId={id} history={history} />
+      {isManager && <ManagerActions customer={customer} history={history} />}
+    </Page>
+  );
+}
