@@ -3,6 +3,8 @@ import { authRoutes } from './auth/routes';
 import { dealershipRoutes } from './dealerships/routes';
 import { fileRoutes } from './files/routes';
 import { route, type Route } from './http/route';
+import { importRoutes } from './imports/routes';
+import { insightRoutes } from './insights/routes';
 import { noteRoutes } from './notes/routes';
 import { readRoutes } from './records/read-routes';
 import { writeRoutes } from './records/write-routes';
@@ -29,4 +31,6 @@ export const ROUTES: readonly Route[] = [
   ...noteRoutes,
   ...syncRoutes,
   ...fileRoutes,
+  ...importRoutes,
+  ...insightRoutes,
 ];

@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 import { isDay } from './days';
 import { LIMITS } from './limits';
+import { MONTH_PATTERN } from './months';
 import { Refusal } from './refusal';
 
 type OptionalText = yup.StringSchema<string | undefined>;
@@ -108,6 +109,11 @@ export function day(label: string): OptionalText {
     `${label} must be a date such as 2027-01-31`,
     (text) => text == null || isDay(text),
   );
+}
+
+export function month(label: string): OptionalText {
+  const message = `${label} must be a month such as 2027-01`;
+  return asText(label, (text) => text.trim()).matches(MONTH_PATTERN, message);
 }
 
 export function number(label: string, min: number, max: number): OptionalNumber {

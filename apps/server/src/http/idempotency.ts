@@ -39,6 +39,25 @@ function fingerprintOf({ method, path, body }: SentWrite): string {
   }
 }
 
+/** The memo stored under the write's key, if it has a key and has run before. */
+export async function earlierRun<Memo>(
+  db: Db,
+  userId: string,
+  sent: SentWrite,
+): Promise<{ memo: Memo } | undefined> {
+  if (sent.key === undefined) return undefined;
+  const stored = await db
+    .selectFrom('idempotencyKeys')
+    .select(['fingerprint', 'memo'])
+    .where('userId', '=', userId)
+    .where('key', '=', sent.key)
+    .executeTakeFirst();
+  if (stored && stored.fingerprint !== fingerprintOf(sent)) {
+    throw conflict('key_reused', 'This Idempotency-Key was already used for another request');
+  }
+  return stored && { memo: JSON.parse(stored.memo) as Memo };
+}
+
 /**
  * Runs `write` in a transaction that also stores the key, with the memo that `write` returns.
  * If the key is stored already, nothing runs and the first run's memo comes back.
@@ -53,19 +72,7 @@ export async function writeOnce<Memo>(
   if (key === undefined) return db.transaction().execute(write);
 
   const fingerprint = fingerprintOf(sent);
-  const firstRun = async (): Promise<{ memo: Memo } | undefined> => {
-    const stored = await db
-      .selectFrom('idempotencyKeys')
-      .select(['fingerprint', 'memo'])
-      .where('userId', '=', userId)
-      .where('key', '=', key)
-      .executeTakeFirst();
-    if (stored && stored.fingerprint !== fingerprint) {
-      throw conflict('key_reused', 'This Idempotency-Key was already used for another request');
-    }
-    return stored && { memo: JSON.parse(stored.memo) as Memo };
-  };
-
+  const firstRun = (): Promise<{ memo: Memo } | undefined> => earlierRun(db, userId, sent);
   const earlier = await firstRun();
   if (earlier) return earlier.memo;
   try {

@@ -7,6 +7,7 @@ import {
   type Call,
   type CallEffect,
   type Collection,
+  type Context,
   type Delta,
   type Member,
 } from '@crm/domain';
@@ -39,20 +40,24 @@ function memoOf({ collection, id, status, changes }: CallEffect): Memo {
   return { collection, id, status, touched };
 }
 
+export function commandContext(services: Services, caller: MemberCaller, actor: Member): Context {
+  const now = services.now();
+  return { actor, now, today: () => dayInZone(now, caller.dealership.timeZone), newId: randomUUID };
+}
+
 /** The one way in for writes to records: the domain judges, and this stores what it decides. */
 export async function performCall(
   services: Services,
   caller: MemberCaller,
   call: Call & { key?: string },
 ): Promise<DoneCall> {
-  const { id: dealershipId, timeZone } = caller.dealership;
+  const dealershipId = caller.dealership.id;
   let ran: { memo: Memo; viewer: Member; record: CallEffect['record'] } | undefined;
 
   const memo = await writeOnce(services, caller.userId, call, async (trx) => {
     const ledger = await openLedger(trx, caller);
     const { actor } = ledger;
-    const now = services.now();
-    const context = { actor, now, today: () => dayInZone(now, timeZone), newId: randomUUID };
+    const context = commandContext(services, caller, actor);
     const effect = await answerLater(runCall(call, context), (read) =>
       answerRead(trx, dealershipId, read),
     );

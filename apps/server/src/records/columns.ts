@@ -1,4 +1,11 @@
-import { COLLECTIONS, type Collection, type Records, type StoredRecord } from '@crm/domain';
+import {
+  COLLECTIONS,
+  fromCents,
+  toCents,
+  type Collection,
+  type Records,
+  type StoredRecord,
+} from '@crm/domain';
 import { sql, type RawBuilder } from 'kysely';
 
 /**
@@ -85,8 +92,8 @@ const CODECS: Record<'flag' | 'json' | 'money', Codec> = {
   flag: { store: Number, load: Boolean },
   json: { store: JSON.stringify, load: JSON.parse },
   money: {
-    store: (amount: number | null) => amount && Math.round(amount * 100),
-    load: (cents: number | null) => cents && cents / 100,
+    store: (amount: number | null) => amount && toCents(amount),
+    load: (cents: number | null) => cents && fromCents(cents),
   },
 };
 

@@ -24,8 +24,6 @@ export interface ListingRules<C extends Collection = Collection> {
 }
 
 const flag = (label: string): Schema => boolean().typeError(`${label} must be true or false`);
-const month = (label: string): Schema =>
-  field.text(label, 7).matches(/^\d{4}-\d\d$/, `${label} must be a month such as 2027-01`);
 
 const customerId = field.id('Customer');
 const visitId = field.id('Visit');
@@ -93,8 +91,8 @@ export const LISTINGS: { [C in Collection]: ListingRules<C> } = {
   sales: {
     plural: 'sales records',
     sortedBy: 'month',
-    filters: { customerId, month: month('Month') },
-    bound: month,
+    filters: { customerId, month: field.month('Month') },
+    bound: field.month,
   },
   campaigns: { plural: 'campaigns', sortedBy: 'startDate', filters: {} },
   campaignSends: {

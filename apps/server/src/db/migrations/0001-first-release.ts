@@ -168,6 +168,7 @@ const RECORD_TABLES: Record<string, RecordTable> = {
     indexes: [
       ['seq', 'id'],
       ['assigneeId', 'seq'],
+      ['status', 'assigneeId', 'createdAt'],
       ['customerId', 'seq'],
     ],
   },
@@ -202,7 +203,7 @@ const RECORD_TABLES: Record<string, RecordTable> = {
   sales: {
     columns: { customerId: 'text', month: 'text', amountCents: 'bigint', importedAt: 'text' },
     links: { customerId: 'customers' },
-    indexes: [['month']],
+    indexes: [['month'], ['importedAt']],
   },
   campaigns: {
     columns: {
@@ -308,6 +309,12 @@ async function createRecordTables(schema: Schema): Promise<void> {
   await unique('sales_month', 'sales', ['dealershipId', 'customerId', 'month']).execute();
   await unique('visits_open_repId', 'visits', ['dealershipId', 'repId'])
     .where(sql<SqlBool>`status = 'in_progress'`)
+    .execute();
+  await schema
+    .createIndex('visits_completed')
+    .on('visits')
+    .columns(['dealershipId', 'checkInAt', 'repId', 'outcome'])
+    .where(sql<SqlBool>`status = 'completed' and deleted = 0`)
     .execute();
   await schema
     .createIndex('visits_with_notes')

@@ -1,0 +1,66 @@
+import {
+  compareSales,
+  fromCents,
+  twelveMonthsTo,
+  yearBefore,
+  type Customer,
+  type CustomerInsights,
+  type Insights,
+  type Month,
+  type TopCustomer,
+  type Viewer,
+} from '@crm/domain';
+import { sql } from 'kysely';
+import type { Db } from '../db/tables';
+import { inSight } from '../records/queries';
+
+const TOP_CUSTOMERS = 10;
+
+type Freshness = Pick<Insights, 'latestSalesMonth' | 'lastImportAt'>;
+
+export async function freshnessOf(db: Db, viewer: Viewer): Promise<Freshness> {
+  const { rows } = await sql<Freshness>`select
+    (select max(month) from sales where ${inSight(viewer, 'sales')}) as "latestSalesMonth",
+    (select max("importedAt") from sales where "dealershipId" = ${viewer.dealershipId}) as "lastImportAt"
+  `.execute(db);
+  return rows[0] ?? { latestSalesMonth: null, lastImportAt: null };
+}
+
+export async function topCustomersOf(
+  db: Db,
+  dealershipId: string,
+  month: Month,
+): Promise<TopCustomer[]> {
+  const { rows } = await sql<{ customerId: string; name: string; amountCents: number }>`
+    select "customerId", "amountCents",
+      (select name from customers c where c."dealershipId" = ${dealershipId} and c.id = "customerId") as name
+    from (
+      select "customerId", "amountCents" from sales
+      where "dealershipId" = ${dealershipId} and month = ${month} and "amountCents" > 0
+      order by "amountCents" desc, "customerId" limit ${sql.lit(TOP_CUSTOMERS)}
+    ) as best order by "amountCents" desc, "customerId"`.execute(db);
+  return rows.map(({ amountCents, ...customer }) => ({
+    ...customer,
+    sales: fromCents(amountCents),
+  }));
+}
+
+export async function customerInsights(
+  db: Db,
+  { dealershipId, id: customerId }: Customer,
+  month: Month,
+): Promise<CustomerInsights> {
+  const rows = await db
+    .selectFrom('sales')
+    .select(['month', 'amountCents'])
+    .where((is) => is.and({ dealershipId, customerId }))
+    .where('month', '>=', yearBefore(month))
+    .execute();
+  const centsIn = (wanted: Month): number =>
+    rows.find((row) => row.month === wanted)?.amountCents ?? 0;
+  return {
+    month,
+    ...compareSales(centsIn(month), centsIn(yearBefore(month))),
+    months: twelveMonthsTo(month).map((each) => ({ month: each, sales: fromCents(centsIn(each)) })),
+  };
+}
