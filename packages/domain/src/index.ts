@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './agenda';
+export * from './campaignMessage';
 export { callFor, type Command, type InputOf } from './command';
 export { commands } from './commands';
 export { mayBeAssigned } from './commands/assignment';

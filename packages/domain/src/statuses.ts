@@ -17,7 +17,15 @@ export const NEXT_ISSUE_STATUSES: Record<IssueStatus, readonly IssueStatus[]> = 
   closed: [],
 };
 
+export type CampaignPhase = 'upcoming' | 'active' | 'ended';
+
+/** Both of a campaign's dates are days on which it runs. */
+export function campaignPhase({ startDate, endDate }: Campaign, today: Day): CampaignPhase {
+  if (today < startDate) return 'upcoming';
+  return today > endDate ? 'ended' : 'active';
+}
+
 export function campaignApplies(campaign: Campaign, type: CustomerType, today: Day): boolean {
-  const running = campaign.startDate <= today && today <= campaign.endDate;
+  const running = campaignPhase(campaign, today) === 'active';
   return running && (campaign.target === 'all' || campaign.target === type);
 }

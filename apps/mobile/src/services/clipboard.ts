@@ -1,8 +1,13 @@
 import { setStringAsync } from 'expo-clipboard';
 import { showToast } from './toast';
 
+/** Resolves to whether it worked. */
+export function copyQuietly(text: string): Promise<boolean> {
+  return setStringAsync(text).catch(() => false);
+}
+
 /** Copies, and says whether that worked. */
 export async function copyText(text: string): Promise<void> {
-  const copied = await setStringAsync(text).catch(() => false);
+  const copied = await copyQuietly(text);
   showToast(copied ? 'Copied' : 'Could not copy', copied ? 'success' : 'error');
 }

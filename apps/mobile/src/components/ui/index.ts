@@ -6,6 +6,7 @@ export { Button, type Action } from './Button';
 export { Card } from './Card';
 export { confirm } from './confirm';
 export { ConfirmHost } from './ConfirmHost';
+export { CopyLine } from './CopyLine';
 export { FigureTiles, type Figure, type FigureTile } from './FigureTiles';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -2,6 +2,8 @@ export { AddressLine } from './components/AddressLine';
 export { AssigneeField } from './components/AssigneeField';
 export { ContactLines } from './components/ContactLines';
 export { CustomerField } from './components/CustomerField';
+export { DraftPage } from './components/DraftPage';
+export { managersOnly } from './components/managersOnly';
 export { OlderRecords } from './components/OlderRecords';
 export { PriorityPill } from './components/PriorityPill';
 export { RecordMissing } from './components/RecordMissing';

@@ -1,0 +1,4 @@
+import { managersOnly } from '@/features/directory';
+import { NewCampaignScreen } from '@/features/campaigns';
+
+export default managersOnly(NewCampaignScreen);

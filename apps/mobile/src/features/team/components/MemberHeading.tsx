@@ -1,0 +1,31 @@
+import type { Member } from '@crm/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText, Avatar, StatusPill } from '@/components/ui';
+import { ROLE_LABELS } from '@/features/directory';
+import { ROLE_LOOKS } from '../constants/roles';
+
+type Props = { member: Member };
+
+export function MemberHeading({ member }: Props): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar name={member.displayName} />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText variant="strong" className="max-w-full">
+            {member.displayName}
+          </AppText>
+          {member.active ? (
+            <StatusPill label={ROLE_LABELS[member.role]} tone={ROLE_LOOKS[member.role].tone} />
+          ) : (
+            <StatusPill label="Deactivated" tone="red" />
+          )}
+        </View>
+        <AppText variant="detail" tone="muted">
+          {member.email}
+        </AppText>
+      </View>
+    </View>
+  );
+}
