@@ -1,11 +1,12 @@
 // Serves a made-up dealership from its own folder, whatever the settings for real data say.
 import path from 'node:path';
-import { main, root, runNode, runTypeScript, serverEntry } from './support/run';
+import { prepareDemoFolder } from '../apps/server/src/demo/folder';
+import { main, root, runNode, serverEntry } from './support/run';
 
-const env = { ...process.env, DATA_DIR: path.join(root, 'demo-data'), DATABASE_URL: undefined };
+const dataDir = path.join(root, 'demo-data');
 
 main(async () => {
-  // Fills DATA_DIR and prints the sign-ins.
-  await runTypeScript(['apps/server/src/demo/main.ts'], { env });
+  console.log(await prepareDemoFolder(dataDir));
+  const env = { ...process.env, DATA_DIR: dataDir, DATABASE_URL: undefined };
   await runNode([serverEntry], { env });
 });
