@@ -58,14 +58,18 @@ export class Drafts {
     if (!this.values.delete(name)) return;
     this.unsaved.delete(name);
     this.note(name, null);
-    await this.scope.device.storage.multiRemove([this.prefix + name]).catch(() => undefined);
+    await this.erase(name);
+  }
+
+  private erase(name: string): Promise<void> {
+    return this.scope.device.storage.multiRemove([this.prefix + name]).catch(() => undefined);
   }
 
   private async save(name: string): Promise<void> {
     const value = this.values.get(name);
     const stored = await this.keep(this.prefix + name, encode(value));
-    if (!this.values.has(name)) return;
-    // A write that had to make room first may have landed on top of a newer one.
+    // A write that had to make room first may have landed after a removal, or on a newer write.
+    if (!this.values.has(name)) return this.erase(name);
     if (!stored || this.values.get(name) !== value) this.unsaved.add(name);
     this.note(name, stored ? 'saved' : 'failed');
   }

@@ -6,6 +6,7 @@ import { runs, targetOf } from '../queue/write';
 import type { Drafts } from './drafts';
 
 const QUEUE_AFTER_IDLE_MS = 1500;
+const RETRY_AFTER_MS = 5000;
 const NAME_PREFIX = 'notes/';
 
 export const noteDraftName = (visitId: string): string => NAME_PREFIX + visitId;
@@ -47,13 +48,13 @@ export class NoteDrafts {
   type(visitId: string, text: string, before: string): void {
     const base = this.draftOf(visitId)?.base ?? before;
     this.drafts.set(noteDraftName(visitId), { text, base } satisfies NoteDraft);
-    this.cancelIdle?.();
-    this.cancelIdle = this.scope.device.setTimer(() => void this.commit(), QUEUE_AFTER_IDLE_MS);
+    this.commitAfter(QUEUE_AFTER_IDLE_MS);
   }
 
   /** Stores every draft and queues the notes, at once: on blur, back, check-out and hiding. */
   async commit(): Promise<void> {
     this.cancelIdle?.();
+    this.cancelIdle = null;
     await Promise.all([this.drafts.flush(), ...this.visitIds().map((id) => this.enqueue(id))]);
   }
 
@@ -74,6 +75,11 @@ export class NoteDrafts {
     return names.map((name) => name.slice(NAME_PREFIX.length));
   }
 
+  private commitAfter(ms: number): void {
+    this.cancelIdle?.();
+    this.cancelIdle = this.scope.device.setTimer(() => void this.commit(), ms);
+  }
+
   private draftOf(visitId: string): NoteDraft | undefined {
     return this.drafts.get(noteDraftName(visitId));
   }
@@ -89,6 +95,8 @@ export class NoteDrafts {
       ? this.queue.flush()
       : this.queueNotes(visitId, { notes, baseNotes, editedAt: nowOn(this.scope.device) }));
     const latest = this.draftOf(visitId);
+    // Room may be made, or the server may take the write, with no further keystroke to notice it.
+    if (!stored && !this.cancelIdle) this.commitAfter(RETRY_AFTER_MS);
     if (!stored || !latest || this.queued.get(visitId) !== notes) return;
     if (latest.text === notes) {
       this.queued.delete(visitId);

@@ -4,10 +4,11 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, Card, Section } from '@/components/ui';
 import { AddressLine, ContactLines } from '@/features/directory';
-import { formatDayTime } from '@/services/format';
+import { formatDay } from '@/services/format';
 import { useRecord, useRecordsWhere } from '@/store';
 import { useMemberName } from '../hooks/useMemberName';
 import { LastNotes } from './LastNotes';
+import { OpenItems } from './OpenItems';
 
 type Props = { visitId: string; customerId: string };
 
@@ -25,6 +26,7 @@ export const Briefing = memo(function Briefing({ visitId, customerId }: Props): 
     <>
       <ShopCard customer={customer} />
       <LastNotes customerId={customerId} except={visitId} />
+      <OpenItems customerId={customerId} />
     </>
   );
 });
@@ -46,7 +48,7 @@ function ShopCard({ customer }: { customer: Customer }): ReactElement {
           Account {customer.accountNo}
           {customer.pinMovedAt &&
             customer.lat !== null &&
-            ` · Location set by ${mover}, ${formatDayTime(customer.pinMovedAt)}`}
+            ` · Location set by ${mover} on ${formatDay(customer.pinMovedAt)}`}
         </AppText>
         {contacts.map((contact) => (
           <View key={contact.id} className="border-t border-line pt-3">

@@ -8,7 +8,7 @@ import { NotesStatusLine } from './NotesStatusLine';
 const COUNT_FROM = LIMITS.notes - 2000;
 const MIN_HEIGHT = 120;
 /** The box must fit between the header and a keyboard; longer text scrolls within it. */
-const SHARE_OF_SCREEN = 0.22;
+const SHARE_OF_SCREEN = 0.2;
 
 // Plain styles rather than classes, which would be worked out again at each keystroke.
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { addDays, localInstant, type Visit } from '@crm/domain';
+import { inTimeOrder, isScheduledIn, localSpan, type Visit } from '@crm/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui';
@@ -6,9 +6,6 @@ import { formatDay } from '@/services/format';
 import { useAccount, useRecord, useRecordsWhere, useToday } from '@/store';
 import { planNext } from '../visiting';
 import { DateSheet } from './DateSheet';
-
-const earliest = (visits: readonly Visit[]): Visit | undefined =>
-  [...visits].sort((a, b) => a.scheduledAt.localeCompare(b.scheduledAt))[0];
 
 type Props = { visit: Visit };
 
@@ -22,11 +19,10 @@ export function OnwardBar({ visit }: Props): ReactElement {
     'visits',
     ({ status, repId }) => status === 'planned' && repId === visit.repId,
   );
-  const dayStart = localInstant(today, '00:00');
-  const dayEnd = localInstant(addDays(today, 1), '00:00');
-  const ahead = planned.filter(({ scheduledAt }) => scheduledAt >= dayStart);
-  const nextHere = earliest(ahead.filter(({ customerId }) => customerId === visit.customerId));
-  const nextStop = earliest(ahead.filter(({ scheduledAt }) => scheduledAt < dayEnd));
+  const span = localSpan(today);
+  const ahead = inTimeOrder(planned.filter(({ scheduledAt }) => scheduledAt >= span.from));
+  const nextHere = ahead.find(({ customerId }) => customerId === visit.customerId);
+  const nextStop = ahead.find((each) => isScheduledIn(each, span));
   const goTo = ({ id }: Visit): void => router.replace(`/visits/${id}`);
 
   return (

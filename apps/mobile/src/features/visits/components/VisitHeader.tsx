@@ -1,8 +1,8 @@
-import { commands, localDay, type Instant, type Visit } from '@crm/domain';
+import { commands, type Visit } from '@crm/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, Avatar, Card, Stepper } from '@/components/ui';
-import { formatDay, formatDayTime, formatTime } from '@/services/format';
+import { AppText, Avatar, Card } from '@/components/ui';
+import { formatDayTime } from '@/services/format';
 import { isWaiting, runs, targetOf, useAccountState } from '@/store';
 import { useRepName } from '../hooks/useMemberName';
 import { VisitPills } from './VisitPills';
@@ -10,7 +10,6 @@ import { VisitPills } from './VisitPills';
 type Props = { visit: Visit; showRep: boolean };
 
 export function VisitHeader({ visit, showRep }: Props): ReactElement {
-  const { scheduledAt, checkInAt, checkOutAt } = visit;
   const rep = useRepName(visit);
   // The notes have a line of their own. A pill that came and went as they sync would jog the page.
   const unsynced = useAccountState(({ records }) =>
@@ -19,18 +18,9 @@ export function VisitHeader({ visit, showRep }: Props): ReactElement {
         targetOf(write) === visit.id && isWaiting(write) && !runs(write, commands.writeNotes),
     ),
   );
-  const timeOf = (at: Instant | null): string | undefined => {
-    if (at === null) return undefined;
-    return localDay(at) === localDay(scheduledAt) ? formatTime(at) : formatDayTime(at);
-  };
-  const minutes =
-    checkInAt && checkOutAt
-      ? `took ${Math.max(1, Math.round((Date.parse(checkOutAt) - Date.parse(checkInAt)) / 60_000))}`
-      : visit.durationMin;
-  const about = [formatDay(scheduledAt), `${minutes} min`, showRep && rep];
-
+  const about = [formatDayTime(visit.scheduledAt), showRep && rep, visit.purpose];
   return (
-    <Card className="gap-2.5 p-4">
+    <Card className="gap-2.5 px-4 py-3">
       <View className="flex-row items-center gap-3">
         <Avatar name={visit.customerName} />
         <View className="flex-1">
@@ -42,18 +32,7 @@ export function VisitHeader({ visit, showRep }: Props): ReactElement {
           </AppText>
         </View>
       </View>
-      {visit.purpose ? <AppText variant="detail">{visit.purpose}</AppText> : null}
       <VisitPills visit={visit} unsynced={unsynced} />
-      {visit.status !== 'cancelled' && (
-        <Stepper
-          current={checkOutAt ? 2 : checkInAt ? 1 : 0}
-          steps={[
-            { label: 'Scheduled', detail: formatTime(scheduledAt) },
-            { label: 'Checked in', detail: timeOf(checkInAt) },
-            { label: 'Done', detail: timeOf(checkOutAt) },
-          ]}
-        />
-      )}
     </Card>
   );
 }

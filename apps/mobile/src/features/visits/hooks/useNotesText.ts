@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { noteDraftName, useAccount, useAccountState } from '@/store';
+import { rowOf, tableOf, useAccount, useAccountState } from '@/store';
+import { notesStatusIn } from './useNotesStatus';
 
 export interface NotesText {
   text: string;
@@ -16,10 +17,14 @@ export interface NotesText {
  */
 export function useNotesText(visitId: string, stored: string): NotesText {
   const { notes } = useAccount();
-  const hasDraft = useAccountState((state) => noteDraftName(visitId) in state.drafts);
+  const storedHasAllTyped = useAccountState(
+    (state) =>
+      ['unsynced', 'synced'].includes(notesStatusIn(state, visitId)) &&
+      rowOf(tableOf(state, 'visits'), visitId) !== undefined,
+  );
   const [text, setText] = useState(() => notes.textOf(visitId) ?? stored);
   const [focused, setFocused] = useState(false);
-  const differs = !hasDraft && text !== stored;
+  const differs = storedHasAllTyped && text !== stored;
   if (differs && !focused) setText(stored);
 
   // Dictation and autocorrect can report twice before React has drawn once.

@@ -13,6 +13,7 @@ import { ManagerFooter, RepFooter } from '../components/VisitFooter';
 import { VisitHeader } from '../components/VisitHeader';
 import { VisitMarks } from '../components/VisitMarks';
 import { VisitNotes } from '../components/VisitNotes';
+import { VisitProgress } from '../components/VisitProgress';
 import { useShownVisit } from '../hooks/useShownVisit';
 
 export function VisitScreen(): ReactElement {
@@ -57,6 +58,7 @@ function VisitPage({ id }: { id: string }): ReactElement {
         <VisitNotes visit={visit} editable={editable} />
       )}
       {started && customer && <FollowUpTiles visitId={id} customerId={customer.id} />}
+      {visit.status !== 'cancelled' && <VisitProgress visit={visit} />}
       <Briefing visitId={id} customerId={visit.customerId} />
       {visit.status === 'planned' && !gone && <PlanTiles visit={visit} />}
     </Page>
