@@ -19,6 +19,8 @@ export interface Device {
   storage: KeyValueStorage;
   newId(): string;
   now(): number;
+  /** From 0 up to 1. */
+  random(): number;
   setTimer(run: () => void, ms: number): Stop;
   /** Runs `work` while nothing else, in any browser tab, holds the lock of that name. */
   withLock<T>(name: string, work: () => Promise<T>): Promise<T>;

@@ -10,6 +10,7 @@ export const thisDevice: Device = {
   photos: photoFiles,
   newId,
   now: () => Date.now(),
+  random: Math.random,
   setTimer(run, ms) {
     const timer = setTimeout(run, ms);
     return () => clearTimeout(timer);

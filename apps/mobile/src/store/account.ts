@@ -44,17 +44,15 @@ export class Account {
     const scope = { store: this.store, device, prefix: memberPrefix(serverUrl, member.id) };
     this.scope = scope;
     this.cache = new Cache(scope);
-    const keep: Keep = (key, text) =>
-      device.storage
-        .setItem(key, text)
-        .catch(async () => {
-          await this.cache.giveWay(sizeOf(text));
-          await device.storage.setItem(key, text);
-        })
+    const keep: Keep = (key, text) => {
+      const write = (): Promise<void> => device.storage.setItem(key, text);
+      return write()
+        .catch(() => this.cache.giveWayTo(write, sizeOf(text)))
         .then(
           () => true,
           () => false,
         );
+    };
     this.queue = new Queue(scope, keep);
     this.drafts = new Drafts(scope, keep);
     this.notes = new NoteDrafts(scope, this.drafts, this.queue, (visitId, input) =>
@@ -71,9 +69,9 @@ export class Account {
     await Promise.allSettled([this.queue.read(), this.drafts.load()]);
     await this.notes.recover();
     this.listeners = [
-      device.onHide(() => void this.notes.commit()),
+      device.onHide(() => void Promise.all([this.notes.commit(), this.queue.flush()])),
       device.onOtherTabWrite?.((key) => {
-        if (this.queue.owns(key)) this.queue.read().catch(() => undefined);
+        if (this.queue.owns(key)) this.followOtherTab().catch(() => undefined);
       }),
     ];
     this.sync.start();
@@ -85,6 +83,7 @@ export class Account {
     this.listeners.forEach((stop) => stop?.());
     await this.notes.commit();
     await this.cache.erase();
+    await this.queue.close();
   }
 
   newId(): string {
@@ -136,10 +135,15 @@ export class Account {
 
   async discard(group: string): Promise<void> {
     const writes = inGroup(this.queue.writes, group);
-    await this.queue.remove(writes.map((write) => write.id));
+    if (!(await this.queue.remove(writes))) return;
     for (const upload of writes.filter(isUpload)) {
       await this.scope.device.photos.release(targetOf(upload));
     }
+  }
+
+  private async followOtherTab(): Promise<void> {
+    await this.queue.read();
+    if (this.queue.writes.some((write) => write.settled)) this.sync.soon();
   }
 
   private async thenSync(storing: Promise<boolean>): Promise<boolean> {

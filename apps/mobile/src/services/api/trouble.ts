@@ -1,5 +1,7 @@
 import { Refusal, type ErrorBody } from '@crm/domain';
 
+const WIFI_LOGIN_STATUS = 511;
+
 /** A failure that settles nothing: the request may or may not have taken effect. Try again. */
 export class Trouble extends Error {
   readonly kind: 'no_connection' | 'server';
@@ -37,7 +39,7 @@ export function failureOf(
   now: number,
 ): Refusal | Trouble {
   const { status, data, retryAfter } = reply;
-  if (isPassing(status)) {
+  if (isPassing(status) && status !== WIFI_LOGIN_STATUS) {
     const message = isErrorBody(data) ? data.message : `The server answered with error ${status}`;
     return new Trouble('server', message, waitAskedBy(retryAfter, now));
   }

@@ -14,6 +14,7 @@ export class Queue {
   /** In the order in which they must reach storage. */
   private readonly unsaved = new Map<string, QueuedWrite>();
   private hasRead = false;
+  private closed = false;
 
   constructor(scope: AccountScope, keep: Keep) {
     this.scope = scope;
@@ -42,7 +43,9 @@ export class Queue {
 
   /** Replaces the writes that `revise` returns, given the queue as it stands. */
   revise(revise: (writes: readonly QueuedWrite[]) => QueuedWrite[]): Promise<boolean> {
-    return this.locked(() => {
+    return this.locked(async () => {
+      if (this.closed) return false;
+      await this.catchUpIfReadable();
       const put = revise(this.writes);
       for (const write of put) this.unsaved.set(write.id, write);
       this.scope.store.dispatch(recordsRevised({ put }));
@@ -50,14 +53,24 @@ export class Queue {
     });
   }
 
-  /** Removes writes for good. */
-  remove(ids: readonly string[]): Promise<void> {
+  /** The ids of these writes, but for any that another tab has given new text since. */
+  idsUnchanged(writes: readonly QueuedWrite[]): string[] {
+    const keys = new Map(this.writes.map(({ id, key }) => [id, key]));
+    return writes.filter(({ id, key }) => (keys.get(id) ?? key) === key).map(({ id }) => id);
+  }
+
+  /** Removes writes for good. Resolves to whether they have left storage too. */
+  remove(writes: readonly QueuedWrite[]): Promise<boolean> {
     return this.locked(async () => {
+      if (this.closed) return false;
+      await this.catchUpIfReadable();
+      const ids = this.idsUnchanged(writes);
       const removed = this.writes.map(({ id }) => id).filter((id) => ids.includes(id));
       for (const id of ids) this.unsaved.delete(id);
       this.scope.store.dispatch(recordsRevised({ removed }));
-      await this.disk.erase(ids);
+      const erased = await this.disk.erase(ids);
       await this.saveAll();
+      return erased;
     });
   }
 
@@ -67,6 +80,7 @@ export class Queue {
    */
   take(pick: (waiting: QueuedWrite[]) => QueuedWrite[]): Promise<QueuedWrite[]> {
     return this.locked(async () => {
+      if (this.closed) return [];
       await this.catchUp();
       await this.saveAll();
       const picked = pick(this.writes.filter(isWaiting));
@@ -82,13 +96,29 @@ export class Queue {
     });
   }
 
+  /** Stores what is not stored yet. Resolves to whether all is. */
   flush(): Promise<boolean> {
-    return this.locked(() => this.saveAll());
+    return this.locked(async () => {
+      // A change that storage failed on must not land on top of what another tab did since.
+      const overwrites = [...this.unsaved.keys()].some((id) => this.disk.holds(id));
+      if (overwrites || !this.hasRead) await this.catchUpIfReadable();
+      return this.saveAll();
+    });
+  }
+
+  /** The member's next sign-in owns the stored writes now: a late reply changes none of them. */
+  async close(): Promise<void> {
+    this.closed = true;
+    await this.flush();
   }
 
   /** Reads the stored queue: at launch, and when another tab has changed it. */
   read(): Promise<void> {
     return this.locked(() => this.catchUp());
+  }
+
+  private catchUpIfReadable(): Promise<void> {
+    return this.catchUp().catch(() => undefined);
   }
 
   private async catchUp(): Promise<void> {
@@ -99,7 +129,7 @@ export class Queue {
     store.dispatch(syncNoted({ unreadableWrites: unreadable }));
     if (changed.length + vanished.length === 0) return;
     const gone = this.writes.filter((write) => vanished.includes(write.id));
-    for (const { id } of gone) this.unsaved.delete(id);
+    for (const { id } of [...gone, ...changed]) this.unsaved.delete(id);
     const settled = gone
       .filter(isWaiting)
       .map((write): QueuedWrite => ({ ...write, settled: true }));
@@ -124,7 +154,7 @@ export class Queue {
   private async saveCollapsed(write: QueuedWrite): Promise<boolean> {
     const isOpenEdit = (each: QueuedWrite): boolean =>
       !each.attempted && isWaiting(each) && runs(each, commands.writeNotes);
-    if (!isOpenEdit(write)) return false;
+    if (!isOpenEdit(write) || this.disk.holds(write.id)) return false;
     const { path, body } = write.call;
     const earlier = this.writes.findLast(
       (each) =>

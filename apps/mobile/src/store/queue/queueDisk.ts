@@ -1,11 +1,16 @@
+import { resolveCall } from '@crm/domain';
 import type { AccountScope } from '../accountStore';
 import { decode, encode, readUnder, type Keep } from '../stored';
-import type { QueuedWrite } from './write';
+import { isUpload, type QueuedWrite } from './write';
 
 function readable(text: string): QueuedWrite | undefined {
-  const write = decode<Partial<QueuedWrite> | null>(text);
-  const whole = write?.id && write.key && write.at && write.call?.path && write.order !== undefined;
-  return whole ? (write as QueuedWrite) : undefined;
+  const write = decode<QueuedWrite | null>(text);
+  if (!write?.id || !write.key || !write.at || typeof write.order !== 'number') return undefined;
+  try {
+    return isUpload(write) || resolveCall(write.call) ? write : undefined;
+  } catch {
+    return undefined;
+  }
 }
 
 /**
@@ -34,12 +39,19 @@ export class QueueDisk {
   }
 
   /** If this fails, the next launch sends the writes again, and their keys make that harmless. */
-  async erase(ids: readonly string[]): Promise<void> {
-    if (ids.length === 0) return;
-    await this.scope.device.storage.multiRemove(ids.map((id) => this.prefix + id)).then(
-      () => ids.forEach((id) => this.seen.delete(id)),
-      () => undefined,
-    );
+  async erase(ids: readonly string[]): Promise<boolean> {
+    if (ids.length === 0) return true;
+    try {
+      await this.scope.device.storage.multiRemove(ids.map((id) => this.prefix + id));
+    } catch {
+      return false;
+    }
+    for (const id of ids) this.seen.delete(id);
+    return true;
+  }
+
+  holds(id: string): boolean {
+    return this.seen.has(id);
   }
 
   /** False if another tab has attempted, changed or removed the write. */
@@ -50,7 +62,9 @@ export class QueueDisk {
 
   /** How storage differs from what this tab last saw. */
   async readNews(): Promise<{ changed: QueuedWrite[]; vanished: string[]; unreadable: number }> {
-    const texts = await readUnder(this.scope.device.storage, this.prefix);
+    const texts = await readUnder(this.scope.device.storage, this.prefix).catch(() => {
+      throw new Error('The work that waits on this phone could not be read from its storage');
+    });
     const vanished = [...this.seen.keys()].filter((id) => !texts.has(id));
     const changed: QueuedWrite[] = [];
     for (const [id, text] of texts) {

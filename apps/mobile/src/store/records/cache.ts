@@ -11,6 +11,9 @@ const BUDGET_BYTES = 3_000_000;
 const VALUE_BYTES = 1_000_000;
 const HEADROOM_BYTES = 100_000;
 const MANIFEST = 'manifest';
+/** Renewed before each save where tabs share the storage, so that each notices the other's. */
+const STAMP = 'stamp';
+const ANY_MEMBERS_CACHE = /^crm\/[^/]*\/[^/]+\/cache\//;
 
 /** What is needed most comes first; what comes last is the first to give way. */
 const BY_NEED: readonly SyncedCollection[] = [
@@ -42,6 +45,13 @@ interface Manifest {
   lastSyncAt: Instant | null;
 }
 
+/** What is no shard, such as a remembered answer, is needed least. */
+function needOf(name: string): number {
+  if (name === MANIFEST || name === STAMP) return BY_NEED.length + 1;
+  const rank = BY_NEED.findIndex((collection) => name.startsWith(`${collection}/`));
+  return rank < 0 ? 0 : BY_NEED.length - rank;
+}
+
 function shardsOf(tables: Tables): [name: string, shard: Shard<Row>][] {
   return BY_NEED.flatMap((collection) =>
     tables[collection].map((shard, index): [string, Shard<Row>] => [
@@ -57,7 +67,9 @@ export class Cache {
   private readonly scope: AccountScope;
   private readonly prefix: string;
   private readonly onDisk = new Map<string, { shard: Shard<Row>; bytes: number }>();
-  private manifestText: string | null = null;
+  private stamp: string | null = null;
+  /** Storage may hold records that memory does not, until they have been cleared out. */
+  private outOfStep = false;
   private closed = false;
 
   constructor(scope: AccountScope) {
@@ -80,8 +92,8 @@ export class Cache {
     for (const collection of BY_NEED) {
       tables[collection] = EMPTY_TABLE.map((_, index) => readShard(`${collection}/${index}`));
     }
-    this.manifestText = texts.get(MANIFEST) ?? null;
-    const manifest = decode<Partial<Manifest>>(this.manifestText);
+    this.stamp = texts.get(STAMP) ?? null;
+    const manifest = decode<Partial<Manifest>>(texts.get(MANIFEST));
     const whole = manifest?.shards?.every((name) => this.onDisk.has(name));
     this.position = (whole && manifest?.position) || null;
     const loaded = this.onDisk.size > 0;
@@ -94,12 +106,12 @@ export class Cache {
   async save({ fresh = false } = {}): Promise<void> {
     const { storage } = this.scope.device;
     await this.locked(async () => {
+      this.outOfStep ||= fresh;
       const { records, sync } = this.scope.store.getState();
       const { position } = this;
       const shards = shardsOf(records.confirmed);
       const names = shards.map(([name]) => name);
-      const byOtherTab = (await storage.getItem(this.prefix + MANIFEST)) !== this.manifestText;
-      if (fresh || byOtherTab) await this.forgetAllBut(names);
+      await this.takeOver(names);
 
       let room = BUDGET_BYTES;
       const written: string[] = [];
@@ -118,22 +130,25 @@ export class Cache {
         lastSyncAt: sync.lastSyncAt,
       };
       await storage.setItem(this.prefix + MANIFEST, encode(manifest));
-      this.manifestText = encode(manifest);
     });
   }
 
-  /** Frees room for something that matters more. */
-  async giveWay(bytes: number): Promise<void> {
-    await this.locked(async () => {
-      const leastNeededFirst = shardsOf(this.scope.store.getState().records.confirmed).reverse();
+  /** Frees room for a write that matters more, and makes it before a save can fill the room. */
+  giveWayTo(write: () => Promise<void>, bytes: number): Promise<void> {
+    const { device } = this.scope;
+    return device.withLock('cache', async () => {
+      const leastNeededFirst = (await keysUnder(device.storage, this.prefix))
+        .map((key) => key.slice(this.prefix.length))
+        .sort((a, b) => needOf(a) - needOf(b));
       const dropped: string[] = [];
       let wanted = bytes + HEADROOM_BYTES;
-      for (const [name] of leastNeededFirst) {
+      for (const name of leastNeededFirst) {
         if (wanted <= 0) break;
         wanted -= this.onDisk.get(name)?.bytes ?? 0;
         dropped.push(name);
       }
-      await this.remove(dropped);
+      await this.remove(dropped).catch(() => undefined);
+      await write();
     });
   }
 
@@ -153,6 +168,20 @@ export class Cache {
       this.closed = true;
       await this.forgetAllBut([]);
     });
+  }
+
+  /** Clears out whatever an earlier download or another tab has left in storage. */
+  private async takeOver(shardNames: string[]): Promise<void> {
+    const { device } = this.scope;
+    const key = this.prefix + STAMP;
+    if (device.onOtherTabWrite)
+      this.outOfStep ||= (await device.storage.getItem(key)) !== this.stamp;
+    if (this.outOfStep) await this.forgetAllBut(shardNames);
+    this.outOfStep = false;
+    if (!device.onOtherTabWrite) return;
+    const stamp = device.newId();
+    await device.storage.setItem(key, stamp);
+    this.stamp = stamp;
   }
 
   /** The shard's size once it is on disk, or null if it does not fit. */
@@ -180,11 +209,13 @@ export class Cache {
   /** Voids the stored position. The shards named stay, to be overwritten. */
   private async forgetAllBut(shardNames: string[]): Promise<void> {
     this.onDisk.clear();
-    this.manifestText = null;
     await this.remove([MANIFEST]);
-    const keys = await keysUnder(this.scope.device.storage, this.prefix);
-    const names = keys.map((key) => key.slice(this.prefix.length));
-    await this.remove(names.filter((name) => !shardNames.includes(name)));
+    const { storage } = this.scope.device;
+    const kept = new Set(shardNames.map((name) => this.prefix + name));
+    // One member is signed in at a time, so another's cache is left from a sign-out cut short.
+    const keys = (await storage.getAllKeys()).filter((key) => ANY_MEMBERS_CACHE.test(key));
+    const dropped = keys.filter((key) => !kept.has(key));
+    if (dropped.length > 0) await storage.multiRemove(dropped);
   }
 
   /** A storage failure here costs a download at worst, so it is not passed on. */

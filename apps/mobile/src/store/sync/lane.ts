@@ -74,7 +74,7 @@ export class Lane {
         this.quiet = { from: 0, until: 0 };
         void this.run();
       },
-      quietMs + backoffMs(failures, Math.random()),
+      quietMs + backoffMs(failures, device.random()),
     );
   }
 

@@ -14,5 +14,7 @@ export interface SyncParts extends AccountScope {
 /** Undoes a write that the server has refused, keeps it in "Not sent", and tells the user. */
 export async function refuse(parts: SyncParts, writeId: string, message: string): Promise<void> {
   await parts.queue.revise((writes) => refusedWithDependants(writes, writeId, message));
+  // Another tab may have seen it through meanwhile.
+  if (!parts.queue.writes.some((write) => write.id === writeId && write.refused)) return;
   parts.store.dispatch(syncNoted({ refusal: { writeId, message } }));
 }

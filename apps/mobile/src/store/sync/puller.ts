@@ -16,6 +16,8 @@ interface Download {
   dealership?: Dealership;
 }
 
+const removesAny = ({ removed }: Delta): boolean => Object.keys(removed).length > 0;
+
 /** Brings in what changed on the server. It never touches a waiting write. */
 export class Puller {
   private readonly parts: SyncParts;
@@ -29,7 +31,7 @@ export class Puller {
 
   async pull(): Promise<void> {
     const { api, cache, device, queue, store } = this.parts;
-    const settledElsewhere = queue.writes.filter((write) => write.settled).map(({ id }) => id);
+    const settledElsewhere = queue.writes.filter((write) => write.settled);
     let page: SyncPage;
     let fresh = false;
     do {
@@ -40,6 +42,14 @@ export class Puller {
     store.dispatch(syncNoted({ lastSyncAt: nowOn(device) }));
     await cache.save({ fresh });
     if (settledElsewhere.length > 0) await queue.remove(settledElsewhere);
+  }
+
+  /** The confirmed records with what the server said of some writes. */
+  withReplies(deltas: readonly Delta[]): Tables {
+    if (deltas.some(removesAny)) this.removals++;
+    // A download under way may have passed these records already.
+    if (this.download) this.download.tables = deltas.reduce(withDelta, this.download.tables);
+    return deltas.reduce(withDelta, this.parts.store.getState().records.confirmed);
   }
 
   /** Adds records from outside the phone's window, such as a customer's older visits. */
@@ -61,7 +71,7 @@ export class Puller {
 
   private takeChanges(page: SyncPage): void {
     const { cache, store } = this.parts;
-    if (Object.keys(page.removed).length > 0) this.removals++;
+    if (removesAny(page)) this.removals++;
     const confirmed = withDelta(store.getState().records.confirmed, page);
     cache.position &&= { ...cache.position, cursor: page.cursor };
     store.dispatch(recordsRevised({ confirmed, dealership: page.dealership, loaded: true }));

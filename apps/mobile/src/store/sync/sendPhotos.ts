@@ -22,7 +22,6 @@ export async function sendPhotos(parts: SyncParts): Promise<void> {
       await refuse(parts, write.id, error.message);
       continue;
     }
-    await queue.remove([write.id]);
-    await device.photos.release(id);
+    if (await queue.remove([write])) await device.photos.release(id);
   }
 }

@@ -1,11 +1,13 @@
 import { commands, LIMITS, type BatchReply, type ErrorBody } from '@crm/domain';
 import { isPassing, Trouble } from '@/services/api';
 import { isUpload, isWaiting, runs, targetOf, type QueuedWrite } from '../queue/write';
-import { withDelta } from '../records/delta';
 import { recordsRevised } from '../records/state';
 import { sizeOf } from '../stored';
 import { refuse, type SyncParts } from './parts';
+import type { Puller } from './puller';
 import { syncNoted } from './state';
+
+type Sending = SyncParts & { puller: Puller };
 
 const BATCH_BYTES = LIMITS.bodyBytes / 2;
 const PROBE_CALLS = 10;
@@ -30,18 +32,18 @@ function nextBatch(waiting: QueuedWrite[], inDoubt: boolean): QueuedWrite[] {
 
 /** The server's records and the end of the writes reach the screen in one step. */
 async function confirm(
-  { store, cache, queue }: SyncParts,
+  { store, cache, queue, puller }: Sending,
   batch: QueuedWrite[],
   { results }: BatchReply,
 ): Promise<number> {
   const deltas = results.flatMap((result) => result.changes ?? []);
   if (deltas.length === 0) return 0;
-  const removed = batch.slice(0, deltas.length).map((write) => write.id);
-  const confirmed = deltas.reduce(withDelta, store.getState().records.confirmed);
-  store.dispatch(recordsRevised({ confirmed, removed }));
+  const done = batch.slice(0, deltas.length);
+  const confirmed = puller.withReplies(deltas);
+  store.dispatch(recordsRevised({ confirmed, removed: queue.idsUnchanged(done) }));
   // Cache first: a restart without signal must find either the write or its result.
   await cache.save();
-  await queue.remove(removed);
+  await queue.remove(done);
   return deltas.length;
 }
 
@@ -61,10 +63,12 @@ async function checkOutFirst(
 }
 
 /** Sends the waiting writes in order. Resolves to the open visit that holds them up, if any. */
-async function sendUntilHeld(parts: SyncParts): Promise<string | null> {
+async function sendUntilHeld(parts: Sending): Promise<string | null> {
   const { store, api, queue } = parts;
   const { text, heldByVisitId } = store.getState().sync;
   let inDoubt = text.failures > 0 || heldByVisitId !== null;
+  // First, because without signal the refresh ends this try.
+  await queue.flush();
   if (await api.renewIfStale()) inDoubt = false;
   for (;;) {
     const batch = await queue.take((waiting) => nextBatch(waiting, inDoubt));
@@ -86,6 +90,6 @@ async function sendUntilHeld(parts: SyncParts): Promise<string | null> {
   }
 }
 
-export async function sendWrites(parts: SyncParts): Promise<void> {
+export async function sendWrites(parts: Sending): Promise<void> {
   parts.store.dispatch(syncNoted({ heldByVisitId: await sendUntilHeld(parts) }));
 }

@@ -78,8 +78,9 @@ export class Sync {
     const { device, store } = this.parts;
     this.stopPolling = device.setTimer(() => {
       // After a failure, the backoff sets the pace.
-      if (device.isInForeground() && store.getState().sync.text.failures === 0) {
-        void this.records();
+      for (const lane of ['text', 'photos'] as const) {
+        const healthy = store.getState().sync[lane].failures === 0;
+        if (healthy && device.isInForeground()) void this[lane].run();
       }
       this.poll();
     }, POLL_MS);
@@ -87,7 +88,7 @@ export class Sync {
 
   private async sendThenPull(): Promise<void> {
     try {
-      await sendWrites(this.parts);
+      await sendWrites({ ...this.parts, puller: this.puller });
     } catch (error) {
       // One write that the server fails on must not keep everyone else's changes away.
       const reachable = !(error instanceof Trouble) || error.kind === 'server';

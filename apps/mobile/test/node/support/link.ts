@@ -141,3 +141,9 @@ export class Link {
     return answer;
   }
 }
+
+/** Has the server cut a pull into pages of this many rows. */
+export function pagesOf(rows: number): Fault {
+  return (request, deliver) =>
+    deliver({ ...request, query: `${request.query || '?'}&limit=${rows}` });
+}
