@@ -19,7 +19,7 @@ type Props = {
 export function NothingYet({ icon, title, hint, action, compact = false }: Props): ReactElement {
   if (compact) {
     return (
-      <Card className="min-h-14 flex-row flex-wrap items-center gap-x-3 px-4 py-1.5">
+      <Card className="min-h-14 flex-row flex-wrap content-center items-center gap-x-3 px-4 py-1.5">
         <Icon name={icon} />
         <View className="grow basis-24 py-1.5">
           <AppText variant="detail" tone="grey">

@@ -69,11 +69,21 @@ export function ChoicePills<Value>({
   );
 }
 
-/** One row that scrolls to the screen's edges; `children` are further pills at its end. */
+/** One choice in a `PillRow`; `children` are further pills at its end. */
 export function FilterPills<Value>({
   children,
   ...group
 }: GroupProps<Value> & { children?: ReactNode }): ReactElement {
+  return (
+    <PillRow>
+      <ChoicePills {...group} wrap={false} />
+      {children}
+    </PillRow>
+  );
+}
+
+/** One row that scrolls to the screen's edges. */
+export function PillRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <View className="-mx-gutter">
       <ScrollView
@@ -82,7 +92,6 @@ export function FilterPills<Value>({
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-gutter"
       >
-        <ChoicePills {...group} wrap={false} />
         {children}
       </ScrollView>
     </View>

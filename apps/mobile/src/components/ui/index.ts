@@ -16,7 +16,7 @@ export { LongList } from './LongList';
 export { NothingYet } from './NothingYet';
 export { Notice } from './Notice';
 export { OptionSheet, type Option } from './OptionSheet';
-export { ChoicePills, FilterPills, Pill, type Choice } from './Pills';
+export { ChoicePills, FilterPills, Pill, PillRow, type Choice } from './Pills';
 export { Scrim } from './Scrim';
 export { SearchField } from './SearchField';
 export { Section } from './Section';

@@ -1,7 +1,6 @@
 import { CUSTOMER_TYPES, NOT_VISITED_DAYS } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { FilterPills, Pill, SearchField } from '@/components/ui';
+import { FilterPills, Pill, PillRow, SearchField } from '@/components/ui';
 import { RepFilter, SHOP_TYPES } from '@/features/directory';
 import { useIsManager } from '@/store';
 import type { ShopSearch } from '../hooks/useShopSearch';
@@ -16,7 +15,7 @@ export function ShopFilters({ search }: Props): ReactElement {
     <>
       <SearchField
         label="Search customers"
-        placeholder="Name, account, contact, phone"
+        placeholder="Name, account, contact…"
         value={search.query}
         onChange={search.setQuery}
       />
@@ -30,7 +29,7 @@ export function ShopFilters({ search }: Props): ReactElement {
         value={filters.type}
         onChange={(type) => changeFilters({ type })}
       />
-      <View className="flex-row flex-wrap gap-2">
+      <PillRow>
         {isManager && (
           <RepFilter
             withUnassigned
@@ -51,7 +50,7 @@ export function ShopFilters({ search }: Props): ReactElement {
             onPress={() => changeFilters({ archived: !filters.archived })}
           />
         )}
-      </View>
+      </PillRow>
     </>
   );
 }

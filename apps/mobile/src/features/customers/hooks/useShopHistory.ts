@@ -1,5 +1,5 @@
-import { inTimeOrder, isOpenIssue, type Issue, type Task, type Visit } from '@crm/domain';
-import { useHistory, useRecordsWhere } from '@/store';
+import { inTimeOrder, isMissed, isOpenIssue, type Issue, type Task, type Visit } from '@crm/domain';
+import { useHistory, useRecordsWhere, useToday } from '@/store';
 
 export type ShopHistory = {
   upcoming: Visit[];
@@ -19,7 +19,9 @@ export function useShopHistory(customerId: string): ShopHistory {
   ];
   const here = (record: { customerId: string | null }): boolean => record.customerId === customerId;
   const visits = inTimeOrder(useRecordsWhere('visits', here));
-  const isAhead = ({ status }: Visit): boolean => status === 'planned' || status === 'in_progress';
+  const today = useToday();
+  const isAhead = (visit: Visit): boolean =>
+    visit.status === 'in_progress' || (visit.status === 'planned' && !isMissed(visit, today));
   return {
     upcoming: visits.filter(isAhead),
     past: visits.filter((visit) => !isAhead(visit)).reverse(),

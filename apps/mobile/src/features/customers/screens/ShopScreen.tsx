@@ -2,7 +2,9 @@ import type { Customer } from '@crm/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/layout';
+import { CustomerCampaigns } from '@/features/campaigns';
 import { RecordMissing } from '@/features/directory';
+import { CustomerSales } from '@/features/insights';
 import { CheckInNowButton, LastNotes } from '@/features/visits';
 import { useIsManager, useOpenedRecord, usePullToRefresh } from '@/store';
 import { ArchivedNotice } from '../components/ArchivedNotice';
@@ -36,7 +38,9 @@ function Shop({ customer }: { customer: Customer }): ReactElement {
       <ShopActions customerId={id} />
       <ShopContacts customerId={id} />
       <LastNotes customerId={id} />
+      <CustomerCampaigns customer={customer} />
       <ShopActivity customerId={id} history={history} />
+      <CustomerSales customerId={id} />
       {isManager && <ManagerActions customer={customer} history={history} />}
     </Page>
   );

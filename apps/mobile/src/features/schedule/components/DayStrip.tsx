@@ -3,7 +3,7 @@ import moment from 'moment';
 import type { ReactElement, Ref } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui';
-import { countOf, formatDay } from '@/services/format';
+import { countOf } from '@/services/format';
 import type { WeekDay } from '../hooks/useWeek';
 
 type Props = {
@@ -25,7 +25,7 @@ export function DayStrip({ days, today, marked, onPick, ref }: Props): ReactElem
           <Pressable
             key={day}
             role="button"
-            aria-label={`${formatDay(day)}, ${countOf(visits.length, 'visit')}`}
+            aria-label={`${moment(day).format('ddd D')}, ${countOf(visits.length, 'visit')}`}
             onPress={() => onPick(day)}
             className={`flex-1 items-center rounded-control border py-1 active:opacity-60 ${isMarked ? 'border-brand bg-brand' : rest}`}
           >

@@ -1,9 +1,10 @@
 import type { Visit } from '@crm/domain';
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import { Icon, IconButton } from '@/components/ui';
+import { AppText, Icon } from '@/components/ui';
 import { VisitRow } from '@/features/visits';
+import { asCardDrag } from '@/services/cardDrag';
 import type { DragHandlers, Point } from '../hooks/useVisitDrag';
 
 type Props = {
@@ -13,8 +14,6 @@ type Props = {
   handlers: DragHandlers;
   onAskDay: (visit: Visit) => void;
 };
-
-const HOLD_MS = 350;
 
 const pointOf = (event: { absoluteX: number; absoluteY: number }): Point => ({
   x: event.absoluteX,
@@ -29,12 +28,12 @@ function carry(visit: Visit, { follow, drop }: DragHandlers): PanGesture {
     .onEnd((event, released) => drop(visit, released ? pointOf(event) : null));
 }
 
-/** A planned visit. Its grip drags at once and its card after a hold; the button does the same without a drag. */
+/** A planned visit. Its card and its grip both drag; the button does the same without a drag. */
 export function MovableVisit({ visit, showRep, carried, handlers, onAskDay }: Props): ReactElement {
   const [byGrip, byCard] = useMemo(
     () => [
       carry(visit, handlers).minDistance(2).withTestId(`grip-${visit.id}`),
-      carry(visit, handlers).activateAfterLongPress(HOLD_MS),
+      asCardDrag(carry(visit, handlers)),
     ],
     [visit, handlers],
   );
@@ -50,17 +49,21 @@ export function MovableVisit({ visit, showRep, carried, handlers, onAskDay }: Pr
           <View
             testID={`grip-${visit.id}`}
             collapsable={false}
-            className="h-touch w-touch items-center justify-center web:cursor-grab"
+            className="h-touch items-center justify-center web:cursor-grab"
           >
             <Icon name="reorder-three-outline" size={26} />
           </View>
         </GestureDetector>
-        <IconButton
-          icon="calendar-outline"
-          tone="brand"
-          label={`Move to… (${visit.customerName})`}
+        <Pressable
+          role="button"
+          aria-label={`Move to… (${visit.customerName})`}
           onPress={() => onAskDay(visit)}
-        />
+          className="min-h-touch justify-center px-1 active:opacity-50"
+        >
+          <AppText variant="caption" tone="brand" maxFontSizeMultiplier={1.3}>
+            Move to…
+          </AppText>
+        </Pressable>
       </View>
     </View>
   );

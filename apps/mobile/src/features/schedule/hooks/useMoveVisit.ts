@@ -14,7 +14,7 @@ export function useMoveVisit(): MoveVisit {
       const scheduledAt = movedToDay(visit.scheduledAt, day);
       void attempt(() => {
         void account.submit(commands.editVisit, visit.id, { scheduledAt });
-        showToast(`${visit.customerName} moved to ${formatDayTime(scheduledAt)}`);
+        showToast(`Moved to ${formatDayTime(scheduledAt)}`);
       });
     },
     [account],

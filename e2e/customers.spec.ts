@@ -1,0 +1,182 @@
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, signIn, test, type Account } from './support';
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const pick = (page: Page, name: string) => page.getByRole('radio', { name }).click();
+
+async function openCustomers(page: Page, account: Account) {
+  await signIn(page, account);
+  await page.getByRole('tab', { name: 'Customers' }).click();
+}
+
+async function expectShops(page: Page, names: string[]) {
+  const rows = page.getByRole('button', { name: /Last visit|Never visited/ });
+  await expect(rows).toHaveCount(names.length);
+  for (const name of names) await expect(rows.filter({ hasText: name })).toBeVisible();
+}
+
+test('check 3: a rep sees the customer assigned to them, and a second rep does not', async ({
+  page,
+  openDevice,
+  dealership: { manager, rep, addMember },
+}) => {
+  const other = await addMember('Casey Lund');
+  await openCustomers(page, manager);
+  await expect(button(page, 'Import customers')).toBeVisible();
+  await button(page, 'Add your first customer').click();
+  await field(page, 'Latitude').fill('41.8781');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText([
+    'Name is required',
+    'Choose a type',
+    'Account number is required',
+  ]);
+  await expectAccessible(page);
+  await field(page, 'Business name').fill('Harbor Collision');
+  await pick(page, 'Collision');
+  await field(page, 'Account number').fill('0123');
+  await button(page, /^Assigned rep/).click();
+  await pick(page, 'Riley Stone');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Give both latitude and longitude, or neither');
+  await field(page, 'Longitude').fill('-87.6298');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Account 0123')).toBeVisible();
+  await expect
+    .poll(async () => (await rep.get('/customers')).items)
+    .toMatchObject([{ type: 'collision', lat: 41.8781, lng: -87.6298 }]);
+
+  const repPhone = await openDevice();
+  await openCustomers(repPhone, rep);
+  await expectShops(repPhone, ['Harbor Collision']);
+
+  const otherPhone = await openDevice();
+  await openCustomers(otherPhone, other);
+  await expect(button(otherPhone, 'Add your first customer')).toBeVisible();
+  await otherPhone.goto(page.url());
+  await expect(otherPhone.getByText('Customer not found')).toBeVisible();
+});
+
+test('a manager searches, filters and reassigns several customers with their work', async ({
+  page,
+  dealership: { manager, addMember, addCustomer, addVisit },
+}) => {
+  const casey = await addMember('Casey Lund');
+  const munoz = await addCustomer({ name: 'Muñoz Auto Body', phone: '(773) 555-9000' });
+  const elm = await addCustomer({ name: 'Elm Street Garage', type: 'mechanical' });
+  await addCustomer({ name: 'Northside Tire', type: 'mechanical', assignedRepId: null });
+  await manager.post('/contacts', { customerId: elm.id, name: 'Zoë Park', phone: '555-0100' });
+  const planned = await addVisit(munoz);
+  const made = `/visits/${(await addVisit(elm, { repId: manager.id })).id}`;
+  const now = new Date();
+  await manager.patch(made, { status: 'in_progress', checkInAt: now });
+  await manager.patch(made, { status: 'completed', outcome: 'productive', checkOutAt: now });
+  await openCustomers(page, manager);
+  await expectShops(page, ['Elm', 'Muñoz', 'Northside']);
+  await expectAccessible(page);
+
+  for (const [query, name] of Object.entries({ MUNOZ: 'Muñoz', zoe: 'Elm', '773-555': 'Muñoz' })) {
+    await page.getByRole('searchbox').fill(query);
+    await expectShops(page, [name]);
+  }
+  await pick(page, 'Mechanical (0)');
+  await button(page, 'Clear search and filters').click();
+  await page.getByRole('checkbox', { name: 'Not visited in 30+ days (2)' }).click();
+  await pick(page, 'Mechanical (1)');
+  await expectShops(page, ['Northside']);
+  await pick(page, 'All');
+  await page.getByRole('checkbox', { name: 'Not visited' }).click();
+  await button(page, 'All reps').click();
+  await pick(page, 'Riley Stone');
+  await expectShops(page, ['Elm', 'Muñoz']);
+
+  await button(page, 'Select to reassign').click();
+  await button(page, 'Select all 2').click();
+  await button(page, 'Reassign 2 customers').click();
+  await button(page, /^Assigned rep/).click();
+  await pick(page, 'Casey Lund');
+  await expect(page.getByRole('switch', { name: 'Move planned visits' })).toBeChecked();
+  await expectAccessible(page);
+  await button(page, 'Reassign').click();
+  await expect(page.getByText('No customers match')).toBeVisible();
+  await expect.poll(async () => (await casey.get('/customers')).items.length).toBe(2);
+  expect((await casey.get('/visits')).items).toMatchObject([{ id: planned.id }]);
+});
+
+test('a rep edits a customer and its contacts, offline too', async ({
+  page,
+  context,
+  dealership: { rep, addCustomer },
+}) => {
+  const { id } = await addCustomer();
+  await addCustomer({ name: 'Elm Street Garage', accountNo: 'AB-7' });
+  await openCustomers(page, rep);
+  await button(page, /Harbor Collision/).click();
+  await expect(button(page, 'Check in now')).toBeVisible();
+  await expect(button(page, /^(Archive|Reassign)$/)).toHaveCount(0);
+
+  await context.setOffline(true);
+  await button(page, 'Edit').click();
+  await field(page, 'Account number').fill('ab-7');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Account number ab-7 is already in use')).toBeVisible();
+  await field(page, 'Account number').fill('AB-8');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Account AB-8')).toBeVisible();
+
+  await button(page, 'Add contact').click();
+  await field(page, 'Name').fill('Dana Ortiz');
+  await button(page, 'Save').click();
+  await expect(page.getByText('A contact needs a phone or an e-mail')).toBeVisible();
+  await expectAccessible(page);
+  await field(page, 'Email').fill('dana@example.com');
+  await button(page, 'Save').click();
+  await button(page, 'Edit Dana Ortiz').click();
+  await field(page, 'Role').fill('Estimator');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Estimator')).toBeVisible();
+  await expectAccessible(page);
+
+  await context.setOffline(false);
+  const contacts = async () => (await rep.get('/contacts')).items;
+  await expect.poll(contacts).toMatchObject([{ customerId: id, role: 'Estimator', phone: null }]);
+  expect((await rep.get(`/customers/${id}`)).accountNo).toBe('AB-8');
+  await button(page, 'Edit Dana Ortiz').click();
+  await button(page, 'Delete contact').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('No contacts yet')).toBeVisible();
+  await expect.poll(contacts).toEqual([]);
+});
+
+test('a manager archives and restores a customer with history, and deletes one without', async ({
+  page,
+  dealership: { manager, addCustomer, addVisit },
+}) => {
+  await addVisit(await addCustomer(), { scheduledAt: '2020-03-03T15:00:00Z' });
+  await addCustomer({ name: 'Elm Street Garage' });
+  await openCustomers(page, manager);
+
+  await button(page, /Harbor Collision/).click();
+  await expect(button(page, /Mar \d, 2020/)).toBeVisible();
+  await expect(button(page, 'Delete customer')).toHaveCount(0);
+  await button(page, 'Archive').click();
+  await button(page, 'Archive').last().click();
+  await expect(page.getByText('This customer is archived.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expectShops(page, ['Elm']);
+  await page.getByRole('checkbox', { name: 'Archived' }).click();
+  await button(page, /Harbor Collision/).click();
+  await button(page, 'Restore').click();
+  await button(page, 'Back').click();
+  await page.getByRole('checkbox', { name: 'Archived' }).click();
+
+  await button(page, /Elm Street Garage/).click();
+  await button(page, 'Delete customer').click();
+  await button(page, 'Delete').click();
+  await expectShops(page, ['Harbor']);
+  await expect
+    .poll(async () => (await manager.get('/customers')).items)
+    .toMatchObject([{ name: 'Harbor Collision', archived: false }]);
+});
