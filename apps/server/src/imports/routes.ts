@@ -17,7 +17,7 @@ export const importRoutes: Route[] = [
     upload: true,
     async handle({ services, caller, request, once }) {
       const { bytes } = await readUpload(request, IMPORT_MAX_BYTES);
-      const write = await prepareSalesImport(services.db, caller, bytes, services.now());
+      const write = await prepareSalesImport(services.db, caller.dealership, bytes, services.now());
       return once(write, contentOf(bytes));
     },
   }),

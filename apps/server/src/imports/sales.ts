@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { forbidden, type ImportResult, type Instant } from '@crm/domain';
+import type { Dealership, ImportResult, Instant } from '@crm/domain';
 import { sql, type CompiledQuery } from 'kysely';
-import type { MemberCaller } from '../auth/caller';
 import type { Db } from '../db/tables';
-import { openLedger } from '../records/ledger';
 import { importResult } from './rejections';
 import { readSalesFile, type Sale } from './sales-rows';
 import { Turn } from './turns';
@@ -22,7 +20,9 @@ async function upsertsOf(
   // Rows in index order, under ids that differ only at their end, touch far fewer pages.
   const idStart = randomUUID().slice(0, -4);
   const rows = sales
-    .toSorted((a, b) => (a.customerId < b.customerId ? -1 : 1))
+    .toSorted((a, b) =>
+      (a.month === b.month ? a.customerId < b.customerId : a.month < b.month) ? -1 : 1,
+    )
     .map(({ customerId, month, cents }, index) => {
       const id = idStart + index.toString(16).padStart(4, '0');
       return sql`(${id}, ${customerId}, ${month}, ${cents})`;
@@ -34,12 +34,11 @@ async function upsertsOf(
     if (turn.isOver) await turn.next();
     const upsert = sql<{ version: number }>`
       insert into sales ("dealershipId", id, "customerId", month, "amountCents", "importedAt", version, seq)
-      select ${dealershipId}, column1, column2, column3, cast(column4 as bigint), ${now}, 1,
-        (select seq from dealerships where id = ${dealershipId})
+      select ${dealershipId}, column1, column2, column3, cast(column4 as bigint), ${now}, 1, 0
       from (values ${sql.join(rows.slice(start, start + ROWS_PER_STATEMENT))}) as given where true
-      on conflict ("dealershipId", "customerId", month) do update
+      on conflict ("dealershipId", month, "customerId") do update
         set "amountCents" = excluded."amountCents", "importedAt" = excluded."importedAt",
-          version = sales.version + 1, seq = excluded.seq
+          version = sales.version + 1
         where sales."amountCents" <> excluded."amountCents"
       returning version`;
     upserts.push(upsert.compile(db));
@@ -49,20 +48,19 @@ async function upsertsOf(
 
 /**
  * Reads a sales file and gives the write that stores it. All the slow work is done by then,
- * because the write's one transaction makes the dealership's other writes wait.
+ * because on SQLite the write's one transaction makes every other request wait. Sales are not in the
+ * change feed, so it leaves the dealership's counter alone, and on PostgreSQL nothing waits.
  */
 export async function prepareSalesImport(
   db: Db,
-  caller: MemberCaller,
+  dealership: Dealership,
   bytes: Buffer,
   now: Instant,
 ): Promise<(trx: Db) => Promise<ImportResult>> {
-  const { sales, repeated, rejectedRows } = await readSalesFile(db, caller.dealership, bytes);
-  const upserts = await upsertsOf(db, caller.dealership.id, sales, now);
+  const { sales, repeated, rejectedRows } = await readSalesFile(db, dealership, bytes);
+  const upserts = await upsertsOf(db, dealership.id, sales, now);
 
   return async (trx) => {
-    const { actor } = await openLedger(trx, caller);
-    if (actor.role !== 'manager') throw forbidden('Only a manager can import sales');
     const counts = { added: 0, updated: 0, unchanged: sales.length, repeated };
     for (const upsert of upserts) {
       for (const { version } of (await trx.executeQuery(upsert)).rows) {

@@ -50,17 +50,18 @@ export async function customerInsights(
   { dealershipId, id: customerId }: Customer,
   month: Month,
 ): Promise<CustomerInsights> {
+  const months = twelveMonthsTo(month);
   const rows = await db
     .selectFrom('sales')
     .select(['month', 'amountCents'])
     .where((is) => is.and({ dealershipId, customerId }))
-    .where('month', '>=', yearBefore(month))
+    .where('month', 'in', [yearBefore(month), ...months])
     .execute();
   const centsIn = (wanted: Month): number =>
     rows.find((row) => row.month === wanted)?.amountCents ?? 0;
   return {
     month,
     ...compareSales(centsIn(month), centsIn(yearBefore(month))),
-    months: twelveMonthsTo(month).map((each) => ({ month: each, sales: fromCents(centsIn(each)) })),
+    months: months.map((each) => ({ month: each, sales: fromCents(centsIn(each)) })),
   };
 }

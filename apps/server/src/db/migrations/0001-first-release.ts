@@ -203,7 +203,7 @@ const RECORD_TABLES: Record<string, RecordTable> = {
   sales: {
     columns: { customerId: 'text', month: 'text', amountCents: 'bigint', importedAt: 'text' },
     links: { customerId: 'customers' },
-    indexes: [['month'], ['importedAt']],
+    indexes: [['importedAt']],
   },
   campaigns: {
     columns: {
@@ -306,7 +306,8 @@ async function createRecordTables(schema: Schema): Promise<void> {
     schema.createIndex(name).unique().on(on).columns(columns);
   await unique('members_authSubject', 'members', ['authSubject']).execute();
   await unique('customers_accountKey', 'customers', ['dealershipId', 'accountKey']).execute();
-  await unique('sales_month', 'sales', ['dealershipId', 'customerId', 'month']).execute();
+  // Month first, so that importing a month writes a few pages rather than one for each customer.
+  await unique('sales_month', 'sales', ['dealershipId', 'month', 'customerId']).execute();
   await unique('visits_open_repId', 'visits', ['dealershipId', 'repId'])
     .where(sql<SqlBool>`status = 'in_progress'`)
     .execute();
