@@ -36,6 +36,7 @@ describe('files as dealers save them', () => {
   test.each<[string, string | Buffer]>([
     ['clean', csv(...lines)],
     ['with a byte-order mark and CRLF', `\ufeff${lines.join('\r\n')}`],
+    ['with a sheet’s worth of empty rows below', csv(...lines) + ',,\r\n'.repeat(100_000)],
     ['with CR line ends', lines.join('\r')],
     ['with mixed line ends', `${lines[0]}\r\n${lines[1]}\n${lines[2]}\r${lines[3]}`],
     ['in Windows-1252', iconv.encode(csv(...lines), 'win1252')],
@@ -108,6 +109,7 @@ test.each<[string, string | Buffer]>([
   ['is a workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['cannot be read as text', Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex')],
   ['is empty', ''],
+  ['on line 2 is too long', csv(HEADER, `450,2025-01,${'9'.repeat(200_000)}`)],
   ['no rows below its header', csv(HEADER, ',,')],
   ['no header row', csv('450,2025-01,10')],
   ['has no amount column', csv('account_no,month,qty', '450,2025-01,10')],
@@ -157,6 +159,7 @@ test('takes 10,000 rows, and refuses the whole of a longer or oversized file', a
     status: 413,
     body: { code: 'too_many_rows' },
   });
+  expect((await send(csv(HEADER, ',,\n'.repeat(60_000), rows[0]))).status).toBe(413);
   expect((await send(Buffer.alloc(10_000_001, 'a'))).status).toBe(413);
   expect(await stored()).toEqual([]);
 

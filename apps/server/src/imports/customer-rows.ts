@@ -60,7 +60,7 @@ function typeOf(cell: string | undefined): string | undefined {
 /** Degrees have no thousands, so a comma is a decimal mark. Other text is left likewise. */
 function degreesOf(cell: string | undefined): number | string | undefined {
   const text = cell?.replace(',', '.').replace(/[−–]/, '-').replace(/°$/, '');
-  return text && /^[+-]?\d*\.?\d+$/.test(text) ? Number(text) : cell;
+  return text && /^[+-]?(\d*\.)?\d+$/.test(text) ? Number(text) : cell;
 }
 
 function repIdOf(email: string | undefined, members: readonly Member[]): string | undefined {

@@ -7,7 +7,10 @@ import { CSV_OPTIONS, findHeader, linesIn, type Header } from './header';
 import { fileRefusal } from './rejections';
 import { Turn } from './turns';
 
-const PIECE_BYTES = 2048;
+const PIECE_BYTES = 1024;
+const MAX_ROW_BYTES = 100_000;
+/** Empty rows are free, up to a point. */
+const MAX_LINES = 5 * LIMITS.importRows;
 
 /** A cell is missing where it is blank, or where the file has no such column. */
 export type Cells<Name extends string> = Partial<Record<Name, string>>;
@@ -51,6 +54,20 @@ function unclosedQuote(line: number): Refusal {
   );
 }
 
+function overlongRow(line: number): Refusal {
+  return fileRefusal(
+    `The row on line ${line} is too long, so nothing was imported. Look for a quotation mark that is never closed.`,
+  );
+}
+
+/** A spreadsheet may save a million empty rows below the last filled one. */
+function withoutEmptyEnd(text: string): string {
+  let end = text.length;
+  while (end > 0 && ' \t\r\n,;|'.includes(text.charAt(end - 1))) end--;
+  const lineEnd = text.slice(end).search(/[\r\n]/);
+  return lineEnd < 0 ? text : text.slice(0, end + lineEnd);
+}
+
 async function* piecesOf(text: string): AsyncGenerator<Buffer> {
   const bytes = Buffer.from(text);
   const turn = new Turn();
@@ -67,11 +84,15 @@ async function rowsUnder(header: Header<string>, text: string): Promise<RawRow[]
   const body = text.slice(titles.reduce((length, title) => length + title.length + 1, 0));
   let line = header.line;
 
-  const parser = parse({ ...CSV_OPTIONS, delimiter: header.delimiter });
+  const parser = parse({
+    ...CSV_OPTIONS,
+    delimiter: header.delimiter,
+    max_record_size: MAX_ROW_BYTES,
+  });
   parser.on('data', (cells: string[]) => {
     const isHeader = header.cells.every((heading, position) => heading === cells[position]);
     if (!isHeader && cells.some(isFilled)) rows.push({ line, cells });
-    if (rows.length > LIMITS.importRows) parser.destroy(tooManyRows());
+    if (rows.length > LIMITS.importRows || line > MAX_LINES) parser.destroy(tooManyRows());
     // An open quote that ran on to a later row's quote has swallowed the rows between.
     if (cells.some((cell) => cell.startsWith('"') && cell.includes('\n'))) {
       parser.destroy(unclosedQuote(line));
@@ -79,7 +100,8 @@ async function rowsUnder(header: Header<string>, text: string): Promise<RawRow[]
     line += linesIn(cells);
   });
   await pipeline(piecesOf(body), parser).catch((error: unknown) => {
-    throw error instanceof CsvError ? unclosedQuote(line) : error;
+    if (!(error instanceof CsvError)) throw error;
+    throw error.code === 'CSV_MAX_RECORD_SIZE' ? overlongRow(line) : unclosedQuote(line);
   });
   return rows;
 }
@@ -98,7 +120,7 @@ export async function readTable<Name extends string>(
   bytes: Buffer,
   layout: Layout<Name>,
 ): Promise<Table<Name>> {
-  const text = (await decodeFile(bytes)).replace(/\r\n?/g, '\n');
+  const text = withoutEmptyEnd(await decodeFile(bytes)).replace(/\r\n?/g, '\n');
   if (!isFilled(text)) throw fileRefusal('The file is empty.');
   const header = findHeader(text, layout);
   const rawRows = await rowsUnder(header, text);

@@ -9,6 +9,8 @@ type Props = { figures: Performance; month: Month; withSales: boolean };
 export function PerformanceTiles({ figures, month, withSales }: Props): ReactElement {
   const money = useMoney();
   const { target, growthPercent, completedVisits, productiveVisits } = figures;
+  // For a team this is less than its sales, where some members have no target.
+  const attained = ((target ?? 0) * (figures.attainmentPercent ?? 0)) / 100;
   const trend = growthTone(growthPercent);
   const sales: FigureTile[] = [
     { label: 'Sales', value: money(figures.sales), icon: 'cash-outline' },
@@ -25,7 +27,7 @@ export function PerformanceTiles({ figures, month, withSales }: Props): ReactEle
       value: percentText(figures.attainmentPercent),
       icon: 'flag-outline',
       tone: 'purple',
-      note: target === null ? 'No target set' : `Target: ${money(target)}`,
+      note: target === null ? 'No target set' : `${money(attained)} of ${money(target)}`,
     },
   ];
   const activity: FigureTile[] = [

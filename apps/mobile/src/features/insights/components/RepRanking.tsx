@@ -79,7 +79,7 @@ function FoldedRows({ reps }: Props): ReactElement {
 function WideRows({ reps }: Props): ReactElement {
   const money = useMoney();
   const columns: Column[] = [{ label: 'Sales', text: (rep) => money(rep.sales) }, ...COLUMNS];
-  const cell = (index: number): string => `text-right ${index === 0 ? 'w-28' : 'w-[68px]'}`;
+  const cell = (index: number): string => `pl-1 text-right ${index === 0 ? 'w-28' : 'w-[72px]'}`;
   return (
     <View role="table" aria-label="Reps by sales">
       <View role="row" className="flex-row items-end py-3">
