@@ -4,14 +4,21 @@ import { useState, type ReactElement } from 'react';
 import { Page } from '@/components/layout';
 import { AppText, FilterPills, LongList, NothingYet, SkeletonRows } from '@/components/ui';
 import { OlderRecords } from '@/features/directory';
-import { useAccount, useHistory, useIsManager, useLoaded, useRecords, useToday } from '@/store';
+import {
+  useHistory,
+  useIsManager,
+  useLoaded,
+  usePullToRefresh,
+  useRecords,
+  useToday,
+} from '@/store';
 import { CampaignCard } from '../components/CampaignCard';
 import { PHASES } from '../constants/labels';
 
 const ADD = { label: 'New campaign', onPress: () => router.push('/campaigns/new') };
 
 export function CampaignsScreen(): ReactElement {
-  const { sync } = useAccount();
+  const refresh = usePullToRefresh();
   const isManager = useIsManager();
   const today = useToday();
   const loaded = useLoaded();
@@ -61,7 +68,7 @@ export function CampaignsScreen(): ReactElement {
         renderItem={(campaign) => <CampaignCard campaign={campaign} phase={phase} />}
         header={header}
         empty={loaded && !older.loading ? none : <SkeletonRows />}
-        onRefresh={() => void sync.records()}
+        {...refresh}
       />
     </Page>
   );
