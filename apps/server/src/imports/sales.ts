@@ -19,29 +19,28 @@ async function upsertsOf(
 ): Promise<Upsert[]> {
   // Rows in index order, under ids that differ only at their end, touch far fewer pages.
   const idStart = randomUUID().slice(0, -4);
-  const rows = sales
-    .toSorted((a, b) =>
-      (a.month === b.month ? a.customerId < b.customerId : a.month < b.month) ? -1 : 1,
-    )
-    .map(({ customerId, month, cents }, index) => {
-      const id = idStart + index.toString(16).padStart(4, '0');
-      return sql`(${id}, ${customerId}, ${month}, ${cents})`;
-    });
+  const sorted = sales.toSorted((a, b) =>
+    (a.month === b.month ? a.customerId < b.customerId : a.month < b.month) ? -1 : 1,
+  );
 
   const upserts: Upsert[] = [];
   const turn = new Turn();
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    if (turn.isOver) await turn.next();
+  for (let start = 0; start < sorted.length; start += ROWS_PER_STATEMENT) {
+    const rows = sorted.slice(start, start + ROWS_PER_STATEMENT).map((sale, index) => {
+      const id = idStart + (start + index).toString(16).padStart(4, '0');
+      return sql`(${id}, ${sale.customerId}, ${sale.month}, ${sale.cents})`;
+    });
     const upsert = sql<{ version: number }>`
       insert into sales ("dealershipId", id, "customerId", month, "amountCents", "importedAt", version, seq)
       select ${dealershipId}, column1, column2, column3, cast(column4 as bigint), ${now}, 1, 0
-      from (values ${sql.join(rows.slice(start, start + ROWS_PER_STATEMENT))}) as given where true
+      from (values ${sql.join(rows)}) as given where true
       on conflict ("dealershipId", month, "customerId") do update
         set "amountCents" = excluded."amountCents", "importedAt" = excluded."importedAt",
           version = sales.version + 1
         where sales."amountCents" <> excluded."amountCents"
       returning version`;
     upserts.push(upsert.compile(db));
+    await turn.next();
   }
   return upserts;
 }
