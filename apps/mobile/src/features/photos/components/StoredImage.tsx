@@ -27,7 +27,7 @@ export function StoredImage({
           // A phone's image view does not ask again for an address that has failed.
           key={attempt.key}
           source={attempt.source}
-          alt={label}
+          accessibilityLabel={label}
           contentFit={fit}
           onLoad={onLoad}
           onError={onError}
