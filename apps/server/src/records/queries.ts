@@ -46,7 +46,21 @@ export function inSight(viewer: Viewer, collection: Collection): Condition {
     const parents = sql`select id from ${sql.id(through.collection)} where ${inSight(viewer, through.collection)}`;
     ways.push(sql`${sql.id(through.field)} in (${parents})`);
   }
-  return allOf([...needed, sql`(${sql.join(ways, sql` or `)})`]);
+  if (ways.length === 1) return allOf([...needed, ...ways]);
+
+  // A union, as neither database answers an `or` of these from its indexes.
+  const idsByWay = ways.map(
+    (way) => sql`select id from ${sql.id(collection)} where ${allOf([...needed, way])}`,
+  );
+  return allOf([...needed, sql`id in (${sql.join(idsByWay, sql` union all `)})`]);
+}
+
+/**
+ * Whether the viewer's rows are best found from their parents and then sorted. Left to itself, a
+ * database walks a dealership-wide index that is in order, at a cost that grows with other reps.
+ */
+export function foundThroughParents(viewer: Viewer, collection: Collection): boolean {
+  return viewer.role === 'rep' && SIGHT[collection].through !== undefined;
 }
 
 interface Clauses {

@@ -5,11 +5,12 @@ import { listPage, pagingFields } from '../http/paging';
 import { route, type Route } from '../http/route';
 import { fieldOf } from './columns';
 import { LISTINGS } from './listings';
-import { allOf, fieldsEqual, visibleRecord, visibleRecords } from './queries';
+import { allOf, fieldsEqual, foundThroughParents, visibleRecord, visibleRecords } from './queries';
 
 function listRoute(collection: Collection): Route {
   const { plural, sortedBy, filters, bound } = LISTINGS[collection];
-  const sorted = sql.id(sortedBy);
+  const indexed = sql.id(sortedBy);
+  const unindexed = sql`${indexed} || ''`;
   return route({
     method: 'GET',
     path: COLLECTION_PATHS[collection],
@@ -22,6 +23,7 @@ function listRoute(collection: Collection): Route {
       ...(bound && { from: bound('From'), to: bound('To') }),
     }),
     handle({ services, caller, query: { limit, cursor, order, from, to, ...equal } }) {
+      const sorted = foundThroughParents(caller.member, collection) ? unindexed : indexed;
       const wanted = [fieldsEqual(collection, equal)];
       if (from) wanted.push(sql`${sorted} >= ${from}`);
       if (to) wanted.push(sql`${sorted} < ${to}`);

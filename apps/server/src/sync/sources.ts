@@ -1,5 +1,4 @@
 import {
-  SIGHT,
   SYNCED_COLLECTIONS,
   type Collection,
   type Delta,
@@ -10,7 +9,13 @@ import {
 import { sql } from 'kysely';
 import type { Db } from '../db/tables';
 import { recentNotesOf } from '../notes/history';
-import { allOf, inSight, visibleRecords, type Condition } from '../records/queries';
+import {
+  allOf,
+  foundThroughParents,
+  inSight,
+  visibleRecords,
+  type Condition,
+} from '../records/queries';
 import { BEGINNING, type Place } from './cursor';
 import { addRecord, addRemoval } from './delta';
 import { audiencesOf } from './handover';
@@ -45,8 +50,8 @@ const removals: Source = async ({ db, viewer, since, after, limit }, delta) => {
 
 function records(collection: Exclude<SyncedCollection, 'recentNotes'>): Source {
   return async ({ db, viewer, now, since, after, limit }, delta) => {
-    // `+seq` keeps the database off the dealership-wide index, whose cost grows with other reps.
-    const seq = viewer.role === 'rep' && SIGHT[collection].through ? sql`+seq` : sql`seq`;
+    // No index matches `+seq`.
+    const seq = foundThroughParents(viewer, collection) ? sql`+seq` : sql`seq`;
     const wanted: Condition[] = [
       since === BEGINNING ? inWindow(collection, viewer.dealershipId, now) : sql`${seq} > ${since}`,
     ];
@@ -69,6 +74,7 @@ const recentNotes: Source = async ({ db, viewer, since, after, limit }, delta) =
     wanted.push(sql`id in (select id from customers where ${changed}
       union select "customerId" from visits where ${changed})`);
   }
+  // Likewise, a rep's few customers are found by their own index and then sorted.
   const order = viewer.role === 'rep' ? sql`id || ''` : sql`id`;
   if (after) wanted.push(sql`${order} > ${after.id}`);
   const { rows } = await sql<{ id: string }>`
