@@ -6,8 +6,9 @@ import type { Condition } from '../records/queries';
 export function inWindow(collection: Collection, dealershipId: string, now: Instant): Condition {
   const from = daysBefore(now, LIMITS.windowDays);
   const withParent = (field: string, parents: Collection): Condition =>
-    sql`${sql.id(field)} in (select id from ${sql.id(parents)}
-      where "dealershipId" = ${dealershipId} and ${inWindow(parents, dealershipId, now)})`;
+    sql`exists (select 1 from ${sql.id(parents)}
+      where "dealershipId" = ${dealershipId} and id = ${sql.id(collection, field)}
+        and ${inWindow(parents, dealershipId, now)})`;
 
   switch (collection) {
     case 'visits':
