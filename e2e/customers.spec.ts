@@ -105,6 +105,23 @@ test('a manager searches, filters and reassigns several customers with their wor
   expect((await casey.get('/visits')).items).toMatchObject([{ id: planned.id }]);
 });
 
+test('a long list keeps its place, and draws no more rows, under another screen', async ({
+  page,
+  dealership: { rep, addCustomer },
+}) => {
+  for (let no = 100; no < 180; no++) await addCustomer({ name: `Shop ${no}` });
+  await openCustomers(page, rep);
+  await button(page, /Shop 100/).hover();
+  await page.mouse.wheel(0, 2000);
+  await button(page, /Shop 120/).click();
+  await expect(button(page, 'Check in now')).toBeVisible();
+  await expectAccessible(page);
+  await expect(button(page, /Shop 120.*Never visited/)).toHaveCount(0);
+  expect(await page.getByText('Never visited').count()).toBeLessThan(40);
+  await button(page, 'Back').click();
+  await expect(button(page, /Shop 120/)).toBeInViewport();
+});
+
 test('a rep edits a customer and its contacts, offline too', async ({
   page,
   context,

@@ -21,6 +21,14 @@
       #root {
         display: flex;
       }
+      /*
+       * The router hides a screen with `display: none`. Its list would then measure every row as
+       * 0 high and draw them all, by the thousand. Hidden this way, the rows keep their size.
+       */
+      [style*='display: none']:has([data-testid='long-list']) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

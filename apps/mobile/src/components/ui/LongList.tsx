@@ -45,6 +45,8 @@ export function LongList<Item>({
   return (
     <FlashList
       ref={ref}
+      // public/index.html finds the list by this.
+      testID="long-list"
       data={items}
       getItemType={kindOf}
       initialScrollIndex={startAt}

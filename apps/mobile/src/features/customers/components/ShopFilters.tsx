@@ -1,9 +1,10 @@
 import { CUSTOMER_TYPES, NOT_VISITED_DAYS } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { FilterPills, Pill, PillRow, SearchField } from '@/components/ui';
+import { FilterPills, Pill, PillRow } from '@/components/ui';
 import { RepFilter, SHOP_TYPES } from '@/features/directory';
 import { useIsManager } from '@/store';
 import type { ShopSearch } from '../hooks/useShopSearch';
+import { ShopSearchField } from './ShopSearchField';
 
 type Props = { search: ShopSearch };
 
@@ -13,12 +14,7 @@ export function ShopFilters({ search }: Props): ReactElement {
   const anyArchived = filters.archived || search.all.some((customer) => customer.archived);
   return (
     <>
-      <SearchField
-        label="Search customers"
-        placeholder="Name, account, contact…"
-        value={search.query}
-        onChange={search.setQuery}
-      />
+      <ShopSearchField key={search.clearings} onSearch={search.setQuery} />
       <FilterPills
         label="Type"
         options={[null, ...CUSTOMER_TYPES].map((type) => ({

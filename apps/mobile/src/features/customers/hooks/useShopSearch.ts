@@ -12,7 +12,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { useRecords, useToday } from '@/store';
 
 export type ShopSearch = {
-  query: string;
+  /** Rises with each `clear`. */
+  clearings: number;
   setQuery: (query: string) => void;
   filters: CustomerFilters;
   changeFilters: (change: Partial<CustomerFilters>) => void;
@@ -33,6 +34,7 @@ function lazily(build: () => CustomerIndex): () => CustomerIndex {
 
 export function useShopSearch(): ShopSearch {
   const [query, setQuery] = useState('');
+  const [clearings, setClearings] = useState(0);
   const [filters, setFilters] = useState(NO_CUSTOMER_FILTERS);
   const customers = useRecords('customers');
   const contacts = useRecords('contacts');
@@ -57,12 +59,13 @@ export function useShopSearch(): ShopSearch {
   );
 
   return {
-    query,
+    clearings,
     setQuery,
     filters,
     changeFilters: (change) => setFilters({ ...filters, ...change }),
     clear() {
       setQuery('');
+      setClearings(clearings + 1);
       setFilters(NO_CUSTOMER_FILTERS);
     },
     all,
