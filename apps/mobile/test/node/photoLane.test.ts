@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { serverForFile } from '../../../server/test/harness';
-import { faults, repAtWork } from './support';
+import { faults } from './support';
+import { repAtWork } from './support/scene';
 
 const server = serverForFile();
 

@@ -2,15 +2,8 @@ import { commands } from '@crm/domain';
 import { expect, test } from 'vitest';
 import { renewEpoch } from '../../../server/src/sync/epoch';
 import { DAY_MS, idsOf, serverForFile } from '../../../server/test/harness';
-import {
-  answering,
-  faults,
-  pagesOf,
-  repAtWork,
-  signedInApp,
-  titlesOf,
-  type Fault,
-} from './support';
+import { answering, faults, pagesOf, signedInApp, type Fault } from './support';
+import { repAtWork, titlesOf } from './support/scene';
 
 const server = serverForFile();
 

@@ -1,7 +1,8 @@
 import { commands } from '@crm/domain';
 import { describe, expect, test } from 'vitest';
 import { serverForFile } from '../../../server/test/harness';
-import { answering, faults, repAtWork, titlesOf } from './support';
+import { answering, faults } from './support';
+import { repAtWork, titlesOf } from './support/scene';
 
 const server = serverForFile();
 

@@ -1,7 +1,8 @@
 import { commands, LIMITS } from '@crm/domain';
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, serverForFile } from '../../../server/test/harness';
-import { answering, faults, repAtWork, titlesOf, type Fault, type Link } from './support';
+import { answering, faults, type Fault, type Link } from './support';
+import { repAtWork, titlesOf } from './support/scene';
 
 const server = serverForFile({ accessTokenSeconds: 900 });
 

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, serverForFile } from '../../../server/test/harness';
-import { answering, faults, repAtWork, titlesOf, workOn } from './support';
+import { answering, faults, workOn } from './support';
+import { repAtWork, titlesOf } from './support/scene';
 
 const server = serverForFile({ accessTokenSeconds: 900 });
 

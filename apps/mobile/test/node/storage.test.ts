@@ -1,7 +1,8 @@
 import { commands } from '@crm/domain';
 import { describe, expect, test } from 'vitest';
 import { createTeam, serverForFile } from '../../../server/test/harness';
-import { READABLE_BYTES, repAtWork, signedInApp, titlesOf, workOn } from './support';
+import { READABLE_BYTES, signedInApp, workOn } from './support';
+import { repAtWork, titlesOf } from './support/scene';
 import { addTerritory } from './support/territory';
 
 const server = serverForFile();
@@ -174,6 +175,16 @@ describe('when storage fails', () => {
     phone.disk.failsWrite = null;
     await phone.advance(60_000);
     expect((await app.relaunch()).waiting).toHaveLength(1);
+  });
+
+  test('a confirmed write that could not be erased is erased later', async () => {
+    const { phone, work } = await repAtWork(server);
+    await work.addTask('Call back');
+    phone.disk.failsWrite = () => true;
+    await phone.settle();
+    phone.disk.failsWrite = null;
+    await phone.advance(30_000);
+    expect(phone.disk.keys('/queue/')).toEqual([]);
   });
 
   test('the write is sent all the same', async () => {

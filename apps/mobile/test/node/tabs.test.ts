@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { DAY_MS, serverForFile } from '../../../server/test/harness';
-import { repAtWork, titlesOf, workOn } from './support';
+import { workOn } from './support';
+import { repAtWork, titlesOf } from './support/scene';
 
 const server = serverForFile({ accessTokenSeconds: 900 });
 

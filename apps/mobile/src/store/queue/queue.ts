@@ -101,7 +101,8 @@ export class Queue {
     return this.locked(async () => {
       // A change that storage failed on must not land on top of what another tab did since.
       const overwrites = [...this.unsaved.keys()].some((id) => this.disk.holds(id));
-      if (overwrites || !this.hasRead) await this.catchUpIfReadable();
+      if (overwrites || this.disk.hasUnerased || !this.hasRead) await this.catchUpIfReadable();
+      await this.disk.erase();
       return this.saveAll();
     });
   }

@@ -23,6 +23,7 @@ export class QueueDisk {
   private readonly keep: Keep;
   /** Each write's text as this tab last saw it in storage. */
   private seen = new Map<string, string>();
+  private readonly unerased = new Set<string>();
   private readonly unreadable = new Set<string>();
 
   constructor(scope: AccountScope, keep: Keep) {
@@ -38,16 +39,25 @@ export class QueueDisk {
     return stored;
   }
 
-  /** If this fails, the next launch sends the writes again, and their keys make that harmless. */
-  async erase(ids: readonly string[]): Promise<boolean> {
-    if (ids.length === 0) return true;
+  /**
+   * Also erases what earlier calls could not. Should the app close first, the next launch sends
+   * those writes again, and their keys make that harmless.
+   */
+  async erase(ids: readonly string[] = []): Promise<boolean> {
+    for (const id of ids) this.unerased.add(id);
+    if (this.unerased.size === 0) return true;
     try {
-      await this.scope.device.storage.multiRemove(ids.map((id) => this.prefix + id));
+      await this.scope.device.storage.multiRemove([...this.unerased].map((id) => this.prefix + id));
     } catch {
       return false;
     }
-    for (const id of ids) this.seen.delete(id);
+    for (const id of this.unerased) this.seen.delete(id);
+    this.unerased.clear();
     return true;
+  }
+
+  get hasUnerased(): boolean {
+    return this.unerased.size > 0;
   }
 
   holds(id: string): boolean {
@@ -69,6 +79,7 @@ export class QueueDisk {
     const changed: QueuedWrite[] = [];
     for (const [id, text] of texts) {
       if (text === this.seen.get(id)) continue;
+      this.unerased.delete(id);
       const write = readable(text);
       if (write) changed.push(write);
       else this.unreadable.add(id);

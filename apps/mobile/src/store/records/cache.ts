@@ -47,7 +47,8 @@ interface Manifest {
 
 /** What is no shard, such as a remembered answer, is needed least. */
 function needOf(name: string): number {
-  if (name === MANIFEST || name === STAMP) return BY_NEED.length + 1;
+  if (name === STAMP) return -1;
+  if (name === MANIFEST) return BY_NEED.length + 1;
   const rank = BY_NEED.findIndex((collection) => name.startsWith(`${collection}/`));
   return rank < 0 ? 0 : BY_NEED.length - rank;
 }
@@ -209,7 +210,7 @@ export class Cache {
   /** Voids the stored position. The shards named stay, to be overwritten. */
   private async forgetAllBut(shardNames: string[]): Promise<void> {
     this.onDisk.clear();
-    await this.remove([MANIFEST]);
+    await this.remove([STAMP, MANIFEST]);
     const { storage } = this.scope.device;
     const kept = new Set(shardNames.map((name) => this.prefix + name));
     // One member is signed in at a time, so another's cache is left from a sign-out cut short.

@@ -105,6 +105,10 @@ export class FakeDevice implements Device {
     this.writesBeforeKill = count;
   }
 
+  get diedWriting() {
+    return this.writesBeforeKill < 0;
+  }
+
   /** How long each pending timer has yet to wait. */
   timerWaits() {
     return [...this.timers].map(({ dueAt }) => Math.max(0, dueAt - this.phone.uptime()));

@@ -3,5 +3,4 @@ export { Disk, DISK_BYTES, READABLE_BYTES } from './disk';
 export { FakeDevice } from './fakeDevice';
 export * from './link';
 export { Phone, runReadyWork, type PhoneOptions } from './phone';
-export { repAtWork, titlesOf } from './scene';
 export { smallPhoto, workOn } from './work';
