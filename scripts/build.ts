@@ -19,6 +19,7 @@ async function buildServer(): Promise<void> {
     platform: 'node',
     format: 'esm',
     target: 'node20',
+    banner: { js: '#!/usr/bin/env node' },
     // The domain and its own libraries go into the bundle, since workspaces are not published.
     external: Object.keys(manifest.dependencies),
   });

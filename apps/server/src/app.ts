@@ -6,8 +6,14 @@ import { openDatabase, type DatabasePlace } from './db/open';
 import type { Db } from './db/tables';
 import { serveApi } from './http/api';
 import { answerError } from './http/errors';
+import { RequestLog } from './http/request-log';
+import { sendSecurityHeaders } from './http/security-headers';
+import { shutDown } from './http/shutdown';
 import { serveWeb } from './http/web';
 import { ROUTES } from './routes';
+
+/** For a request to arrive whole: long enough for a photo on one bar of signal. */
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
 export interface ServerOptions extends DatabasePlace {
   /** 127.0.0.1 unless given. */
@@ -16,6 +22,8 @@ export interface ServerOptions extends DatabasePlace {
   port?: number;
   /** The web build to serve beside the API. */
   webDir?: string;
+  /** The reverse proxies whose X-Forwarded headers are believed. */
+  trustProxy?: string[];
   log?: FastifyServerOptions['logger'];
   accessTokenSeconds?: number;
   clock?: () => Date;
@@ -33,12 +41,20 @@ export interface RunningServer {
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { host = '127.0.0.1', port = 0, log = false, clock = () => new Date() } = options;
   const db = await openDatabase(options);
-  const app = Fastify({ logger: log, bodyLimit: LIMITS.bodyBytes, frameworkErrors: answerError });
+  const app = Fastify({
+    logger: log,
+    logController: new RequestLog(),
+    trustProxy: options.trustProxy ?? false,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    bodyLimit: LIMITS.bodyBytes,
+    frameworkErrors: answerError,
+  });
   app.addHook('onClose', () => db.destroy());
-  const close = (): Promise<void> => app.close();
+  const close = (): Promise<void> => shutDown(app);
 
   try {
     app.setErrorHandler(answerError);
+    sendSecurityHeaders(app);
     await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
     const tokens = await setUpTokens(app, db, options.accessTokenSeconds);
     await serveApi(app, { db, tokens, now: () => clock().toISOString() }, ROUTES);

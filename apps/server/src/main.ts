@@ -1,20 +1,6 @@
-import { fileURLToPath } from 'node:url';
-import { startServer } from './app';
+import { runCommand } from './cli/run';
 
-// Bundled, this file lies in dist/server; as source, in apps/server/src.
-const packageRoot = new URL(
-  import.meta.url.endsWith('.ts') ? '../../../' : '../../',
-  import.meta.url,
-);
-
-const server = await startServer({
-  port: Number(process.env.PORT || 3000),
-  host: process.env.HOST || undefined,
-  dataDir: process.env.DATA_DIR || 'data',
-  databaseUrl: process.env.DATABASE_URL,
-  webDir: fileURLToPath(new URL('dist/web', packageRoot)),
-  log: { level: 'warn' },
+runCommand(process.argv.slice(2), process.env).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
 });
-console.log(`Wholesale Parts CRM is running at ${server.url}`);
-
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());

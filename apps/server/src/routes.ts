@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { authRoutes } from './auth/routes';
 import { dealershipRoutes } from './dealerships/routes';
 import { fileRoutes } from './files/routes';
+import { openApiRoute } from './http/openapi';
 import { route, type Route } from './http/route';
 import { importRoutes } from './imports/routes';
 import { insightRoutes } from './insights/routes';
@@ -24,6 +25,7 @@ const health = route({
 /** Every route of the API. */
 export const ROUTES: readonly Route[] = [
   health,
+  openApiRoute(() => ROUTES),
   ...authRoutes,
   ...dealershipRoutes,
   ...readRoutes,

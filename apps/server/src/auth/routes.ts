@@ -48,6 +48,7 @@ export const authRoutes: Route[] = [
     access: 'public',
     summary: 'Sign in',
     body: signInSchema,
+    guessable: true,
     async handle({ services, body: { email, password } }) {
       const user = await services.db
         .selectFrom('users')
@@ -90,6 +91,7 @@ export const authRoutes: Route[] = [
     access: 'account',
     summary: 'Change your password, which ends your other sign-ins',
     body: changePasswordSchema,
+    guessable: true,
     status: 204,
     async handle({ services, caller: { userId, sessionId }, body, once }) {
       const { passwordHash } = await services.db
@@ -116,6 +118,7 @@ export const authRoutes: Route[] = [
     access: 'public',
     summary: 'Set a new password with a reset code, and sign in',
     body: resetPasswordSchema,
+    guessable: true,
     handle: ({ services, body }) => resetPassword(services, body),
   }),
   route({

@@ -1,15 +1,12 @@
-import { mkdir } from 'node:fs/promises';
+import { accessSync, constants, existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { Kysely, Migrator, type Dialect, type Migration } from 'kysely';
-import * as firstRelease from './migrations/0001-first-release';
+import { Kysely } from 'kysely';
+import { lastMigrationOf, migrate, NewerDatabase } from './migrate';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Db, Tables } from './tables';
 
 export const SQLITE_FILE = 'crm.sqlite';
-
-/** Imported by name, since the server ships as one bundle. */
-export const MIGRATIONS: Record<string, Migration> = { '0001-first-release': firstRelease };
 
 export interface DatabasePlace {
   dataDir: string;
@@ -17,20 +14,58 @@ export interface DatabasePlace {
   databaseUrl?: string;
 }
 
-async function dialectFor({ dataDir, databaseUrl }: DatabasePlace): Promise<Dialect> {
-  if (databaseUrl) return postgresDialect(databaseUrl);
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  return sqliteDialect(join(dataDir, SQLITE_FILE));
+export function connectToFile(file: string): Db {
+  return new Kysely<Tables>({ dialect: sqliteDialect(file) });
 }
 
-/** Connects, and brings the tables up to date. */
-export async function openDatabase(place: DatabasePlace): Promise<Db> {
-  const db = new Kysely<Tables>({ dialect: await dialectFor(place) });
-  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) {
-    await db.destroy();
-    throw error;
+function connect({ dataDir, databaseUrl }: DatabasePlace): Db {
+  if (databaseUrl) return new Kysely<Tables>({ dialect: postgresDialect(databaseUrl) });
+  const file = join(dataDir, SQLITE_FILE);
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // SQLite would open it read-only without a word.
+  accessSync(existsSync(file) ? file : dataDir, constants.W_OK);
+  return connectToFile(file);
+}
+
+function explained(error: unknown, { dataDir, databaseUrl }: DatabasePlace): Error {
+  if (error instanceof NewerDatabase) return error;
+  const { message, code, syscall } = error as NodeJS.ErrnoException;
+  if (databaseUrl) return new Error(`Cannot use the database in DATABASE_URL: ${message || code}.`);
+  if (!syscall) return new Error(`Cannot use ${join(dataDir, SQLITE_FILE)}: ${message}.`);
+  return new Error(
+    `Cannot write to the data folder ${dataDir} (${code}). Set DATA_DIR to another.`,
+  );
+}
+
+async function connectAnd<Result>(
+  place: DatabasePlace,
+  firstUse: (db: Db) => Promise<Result>,
+): Promise<[Db, Result]> {
+  let db: Db | undefined;
+  try {
+    db = connect(place);
+    return [db, await firstUse(db)];
+  } catch (error) {
+    await db?.destroy();
+    throw explained(error, place);
   }
+}
+
+/** Connects, and makes the tables or brings them up to date. */
+export async function openDatabase(place: DatabasePlace): Promise<Db> {
+  const [db] = await connectAnd(place, migrate);
   return db;
+}
+
+/** Connects and changes nothing. A mistyped setting is an error here, not an empty database. */
+export async function connectToExisting(
+  place: DatabasePlace,
+): Promise<{ db: Db; lastMigration: string }> {
+  if (place.databaseUrl || existsSync(join(place.dataDir, SQLITE_FILE))) {
+    const [db, lastMigration] = await connectAnd(place, lastMigrationOf);
+    if (lastMigration) return { db, lastMigration };
+    await db.destroy();
+  }
+  const where = place.databaseUrl ? 'the database in DATABASE_URL' : place.dataDir;
+  throw new Error(`There is no data in ${where}. Use the same settings as the server.`);
 }

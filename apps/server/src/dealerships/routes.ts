@@ -90,6 +90,7 @@ export const dealershipRoutes: Route[] = [
     access: 'account',
     summary: 'Join a dealership with an invite code',
     body: redeemInviteSchema,
+    guessable: true,
     async handle({ services, caller, body, once }): Promise<Identity> {
       await once((trx) => redeemInvite(trx, caller.userId, body.code, services.now()));
       const { member, dealership } = await callerOf(services.db, caller.sessionId);

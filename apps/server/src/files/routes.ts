@@ -57,7 +57,6 @@ export const fileRoutes: Route[] = [
       void reply.type(file.contentType).headers({
         'cache-control': 'private, max-age=31536000, immutable',
         vary: 'authorization',
-        'x-content-type-options': 'nosniff',
       });
       return file.bytes;
     },

@@ -2,6 +2,7 @@ import { isId, parse } from '@crm/domain';
 import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { signedOut, type Caller } from '../auth/caller';
+import { setUpGuessLimits, type GuessLimiter } from '../auth/guess-limits';
 import type { Services } from '../services';
 import { admit } from './access';
 import { noSuchPath } from './errors';
@@ -34,7 +35,12 @@ function acceptEmptyJson(api: FastifyInstance): void {
   );
 }
 
-function addRoute(api: FastifyInstance, services: Services, route: Route): void {
+function addRoute(
+  api: FastifyInstance,
+  services: Services,
+  limitGuesses: GuessLimiter,
+  route: Route,
+): void {
   const { method, path, access, body, checksOwnBody, query, status = 200 } = route;
   api.route({
     method,
@@ -46,7 +52,7 @@ function addRoute(api: FastifyInstance, services: Services, route: Route): void 
         if (!caller) throw signedOut();
         return writeOnce(services, caller.userId, { ...sentWrite(request), body: content }, write);
       };
-      const answer = await route.handle({
+      const context: Parameters<Route['handle']>[0] = {
         services,
         caller,
         id: pathId(request),
@@ -55,8 +61,10 @@ function addRoute(api: FastifyInstance, services: Services, route: Route): void 
         once,
         request,
         reply: reply.status(status),
-      });
-      return reply.send(answer);
+      };
+      if (!route.guessable) return reply.send(await route.handle(context));
+      request.guessedAccount = caller?.userId ?? context.body.email;
+      return reply.send(await limitGuesses(request, reply, () => route.handle(context)));
     },
   });
 }
@@ -70,6 +78,7 @@ export async function serveApi(
     async (api) => {
       acceptEmptyJson(api);
       await api.register(multipart);
+      const limitGuesses = await setUpGuessLimits(api);
       api.decorateRequest('caller');
       // Before the body is read. A route that states no access level is for managers alone.
       api.addHook('onRequest', async (request, reply) => {
@@ -78,7 +87,7 @@ export async function serveApi(
         if (access === 'public') return;
         request.caller = await admit(services, access, request.headers.authorization);
       });
-      for (const route of routes) addRoute(api, services, route);
+      for (const route of routes) addRoute(api, services, limitGuesses, route);
     },
     { prefix: '/api' },
   );

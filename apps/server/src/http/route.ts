@@ -47,6 +47,8 @@ export interface Route<
   query?: Query;
   /** The body is multipart, with a field `file`. */
   upload?: true;
+  /** It checks a password or code, for the body's `email` or the caller: refusals are limited. */
+  guessable?: true;
   /** Of a success; 200 unless given. */
   status?: number;
   handle(context: RouteContext<A, InferType<Body>, InferType<Query>>): unknown;
