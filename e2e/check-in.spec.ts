@@ -127,6 +127,25 @@ test('check 12: with location denied the visit starts, and nothing asks again', 
   expect(locationCalls()).toBe(1);
 });
 
+test('the editor does not wait for a position, and a page closed meanwhile leaves the visit standing', async ({
+  page,
+  dealership,
+}) => {
+  const { visit } = await plannedVisit(dealership);
+  await page.addInitScript('navigator.geolocation.getCurrentPosition = () => {}');
+  await signIn(page, dealership.rep);
+  await openFromToday(page, 'Harbor Collision');
+  await tap(page, 'Check in');
+  await expect(notesBox(page)).toBeVisible();
+  await expect(shown(page, 'Finding your location')).toBeVisible();
+  await expectVisit(dealership.rep, visit).toMatchObject({ status: 'in_progress' });
+
+  await page.reload();
+  await expect(shown(page, 'location unavailable')).toBeVisible();
+  await expect(shown(page, 'may have been closed while it was looking')).toBeVisible();
+  await expectVisit(dealership.rep, visit).toMatchObject({ checkInLat: null });
+});
+
 test('offline, the briefing is readable and a whole stop queues; a double tap is one check-in', async ({
   page,
   context,

@@ -1,6 +1,6 @@
 export type { Account } from './account';
 export type { AccountState } from './accountStore';
-export { noteDraftName } from './drafts/noteDrafts';
+export { notesStatusIn, type NotesStatus } from './drafts/notesStatus';
 export { AccountProvider } from './hooks/AccountProvider';
 export { attempt, showFieldErrors } from './hooks/failures';
 export * from './hooks/records';

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, IconLine, type IconName, type TextTone } from '@/components/ui';
 import { countOf } from '@/services/format';
-import { useNotesStatus, type NotesStatus } from '../hooks/useNotesStatus';
+import { notesStatusIn, useAccountState, type NotesStatus } from '@/store';
 
 const LINES: Record<NotesStatus | 'empty', { text: string; tone: TextTone; icon: IconName }> = {
   empty: { text: 'Saves as you type', tone: 'muted', icon: 'create-outline' },
@@ -34,7 +34,7 @@ type Props = {
 
 export const NotesStatusLine = memo(function NotesStatusLine(props: Props): ReactElement {
   const { visitId, empty, behind, room } = props;
-  const status = useNotesStatus(visitId);
+  const status = useAccountState((state) => notesStatusIn(state, visitId));
   const limit = LIMITS.notes.toLocaleString('en-US');
   return (
     <View testID="notes-status" className="gap-1">

@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { rowOf, tableOf, useAccount, useAccountState } from '@/store';
-import { notesStatusIn } from './useNotesStatus';
+import { notesStatusIn, rowOf, tableOf, useAccount, useAccountState } from '@/store';
 
 export interface NotesText {
   text: string;

@@ -1,5 +1,7 @@
 import { commands } from '@crm/domain';
-import { noteDraftName, runs, targetOf, useAccountState, type AccountState } from '@/store';
+import type { AccountState } from '../accountStore';
+import { runs, targetOf } from '../queue/write';
+import { noteDraftName } from './noteDrafts';
 
 export type NotesStatus = 'saving' | 'saved' | 'failed' | 'not_sent' | 'unsynced' | 'synced';
 
@@ -12,8 +14,4 @@ export function notesStatusIn(state: AccountState, visitId: string): NotesStatus
   if (draft === 'failed') return draft;
   if (writes.some((write) => write.refused)) return 'not_sent';
   return draft ?? (writes.length > 0 ? 'unsynced' : 'synced');
-}
-
-export function useNotesStatus(visitId: string): NotesStatus {
-  return useAccountState((state) => notesStatusIn(state, visitId));
 }

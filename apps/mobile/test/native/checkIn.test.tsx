@@ -1,0 +1,304 @@
+// The whole app on the stand-in server, with the phone's location faked.
+import { randomUUID } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import { Keyboard, Linking, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { STAND_IN_URL, StandIn } from '@/services/api/standIn';
+import { thisDevice } from '@/services/thisDevice';
+import { Session } from '@/store';
+import { renderApp } from './support/renderApp';
+
+jest.mock('@/services/serverAddress', () => ({
+  serverAddress: { configured: 'http://stand-in.invalid', changeable: false },
+}));
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3, High: 4 },
+  hasServicesEnabledAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
+}));
+
+const phone = jest.mocked(Location) as unknown as Record<keyof typeof Location, jest.Mock>;
+const prompt = phone.requestForegroundPermissionsAsync;
+const gps = phone.getCurrentPositionAsync;
+
+const GRANTED = { status: 'granted', canAskAgain: true };
+const UNASKED = { status: 'undetermined', canAskAgain: true };
+const BLOCKED = { status: 'denied', canAskAgain: false };
+/** Android's answer after one denial, and also after a one-time grant has lapsed. */
+const NOT_GRANTED = { status: 'denied', canAskAgain: true };
+
+const never = () => new Promise(() => {});
+const after = (ms: number, value: () => unknown) => () =>
+  new Promise((resolve) => setTimeout(() => resolve(value()), ms));
+const position = (metres: number, { accuracy = 10, ageMs = 0, mocked = false } = {}) => ({
+  coords: { latitude: metres / 111_195, longitude: 0, accuracy },
+  timestamp: Date.now() - ageMs,
+  mocked,
+});
+
+const permissionIs = (state: object) => phone.getForegroundPermissionsAsync.mockResolvedValue(state);
+const userAnswers = (state: object) =>
+  prompt.mockImplementation(async () => (permissionIs(state), state));
+const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+const press = (name: string | RegExp, role = 'button') =>
+  fireEvent.press(screen.getByRole(role, { name }));
+const sees = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
+
+/** Opens the first of two planned visits to shops at 0°, 0°. */
+async function openVisit() {
+  thisDevice.adapter = new StandIn({ now: () => Date.now(), newId: randomUUID }).adapter;
+  const session = new Session(thisDevice, STAND_IN_URL);
+  await session.signIn({ email: 'rep@example.com', password: 'anything' });
+  const { api, sync } = session.account!;
+  sync.stop();
+  const ids: string[] = [];
+  for (const name of ['Harbor Collision', 'Canal Motors']) {
+    const shop = { name, type: 'collision', accountNo: name, lat: 0, lng: 0 };
+    const { id: customerId } = await api.post<any>('/customers', shop);
+    ids.push((await api.post<any>('/visits', { customerId, scheduledAt: new Date() })).id);
+  }
+  renderApp(`/visits/${ids[0]}`);
+  await screen.findByRole('button', { name: 'Check in' });
+  await wait(100);
+  const stored = async (index = 0) => (await wait(10), api.get<any>(`/visits/${ids[index]}`));
+  return { stored };
+}
+
+async function checkIn(waitMs = 100) {
+  press('Check in');
+  await wait(waitMs);
+}
+
+async function goToNextStop() {
+  press('Productive', 'radio');
+  press('Check out');
+  await wait(100);
+  press('Next: Canal Motors');
+  await wait(100);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(2027, 2, 1, 10) });
+  jest.clearAllTimers();
+  await AsyncStorage.clear();
+  for (const call of Object.values(phone)) call.mockReset?.();
+  phone.hasServicesEnabledAsync.mockResolvedValue(true);
+  phone.getLastKnownPositionAsync.mockResolvedValue(null);
+  permissionIs(GRANTED);
+  gps.mockImplementation(async () => position(40));
+});
+
+describe('permission', () => {
+  test('is asked for at the first check-in, not before, and the editor does not wait for it', async () => {
+    permissionIs(UNASKED);
+    prompt.mockImplementation(after(5000, () => (permissionIs(GRANTED), GRANTED)));
+    gps.mockImplementation(after(9000, () => position(40)));
+    const { stored } = await openVisit();
+    expect(prompt).not.toHaveBeenCalled();
+    expect(gps).not.toHaveBeenCalled();
+
+    press('Check in');
+    expect(screen.getByLabelText('Notes')).toBeOnTheScreen();
+    await wait(13_000);
+    sees('Finding your location…');
+    await wait(2000);
+    sees('At the shop');
+    expect(await stored()).toMatchObject({ checkInDistanceM: 40, checkInAccuracyM: 10 });
+    expect(gps).toHaveBeenCalledWith(expect.objectContaining({ mayShowUserSettingsDialog: false }));
+
+    await goToNextStop();
+    await checkIn();
+    expect(prompt).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['denied', NOT_GRANTED, /was declined/],
+    ['denied_for_good', BLOCKED, /is blocked for this app/],
+  ])('%s: the visit starts, settings are a tap away, and no prompt follows', async (...row) => {
+    const [checkInNoFixReason, answer, words] = row;
+    permissionIs(UNASKED);
+    userAnswers(answer);
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockClear().mockResolvedValue();
+    const { stored } = await openVisit();
+    await checkIn();
+    sees('location unavailable');
+    sees(words);
+    press('Open settings');
+    await wait(10);
+    expect(openSettings).toHaveBeenCalledTimes(1);
+
+    await goToNextStop();
+    await checkIn();
+    expect(await stored(1)).toMatchObject({ status: 'in_progress', checkInNoFixReason });
+    expect(prompt).toHaveBeenCalledTimes(1);
+    expect(gps).not.toHaveBeenCalled();
+  });
+
+  test('is asked for again once a one-time grant has lapsed', async () => {
+    permissionIs(UNASKED);
+    userAnswers(GRANTED);
+    const { stored } = await openVisit();
+    await checkIn();
+    await goToNextStop();
+    permissionIs(Platform.OS === 'ios' ? UNASKED : NOT_GRANTED);
+    await checkIn();
+    expect(prompt).toHaveBeenCalledTimes(2);
+    expect(await stored(1)).toMatchObject({ checkInDistanceM: 40 });
+  });
+
+  test.each([
+    [30_000, { checkInDistanceM: 40, checkInNoFixReason: null }],
+    [300_000, { checkInLat: null, checkInNoFixReason: 'prompt_unanswered' }],
+  ])('answered after %d ms leaves %j', async (ms, result) => {
+    permissionIs(UNASKED);
+    prompt.mockImplementation(after(ms, () => GRANTED));
+    const { stored } = await openVisit();
+    await checkIn(20_000);
+    sees('location unavailable');
+    sees('The request for permission was not answered.');
+    await wait(ms);
+    expect(await stored()).toMatchObject(result);
+  });
+});
+
+describe('with no usable fix, the visit says why', () => {
+  const stale = () => position(40, { ageMs: 61_000 });
+
+  test.each([
+    ['the fix is late', () => gps.mockImplementation(after(15_000, () => position(40)))],
+    ['the call never answers', () => gps.mockImplementation(never)],
+    [
+      'every fix is over a minute old',
+      () => {
+        gps.mockImplementation(async () => stale());
+        phone.getLastKnownPositionAsync.mockImplementation(async () => stale());
+      },
+    ],
+    [
+      'the phone slept until the fix came',
+      () =>
+        gps.mockImplementation(
+          after(500, () => (jest.setSystemTime(Date.now() + 120_000), position(40))),
+        ),
+    ],
+  ])('%s', async (_, arrange) => {
+    arrange();
+    const { stored } = await openVisit();
+    await checkIn(11_000);
+    sees('location unavailable');
+    sees(/found no position in time/);
+    await wait(20_000);
+    expect(await stored()).toMatchObject({ checkInLat: null, checkInNoFixReason: 'no_fix_in_time' });
+  });
+
+  test.each([
+    ['the call fails', () => gps.mockRejectedValue(new Error('Location is unavailable'))],
+    ['the permission call hangs', () => phone.getForegroundPermissionsAsync.mockImplementation(never)],
+  ])('%s', async (_, arrange) => {
+    arrange();
+    const { stored } = await openVisit();
+    await checkIn(11_000);
+    sees('The device could not tell where it was.');
+    expect(await stored()).toMatchObject({ checkInNoFixReason: 'device_error' });
+  });
+
+  test('location services are off', async () => {
+    phone.hasServicesEnabledAsync.mockResolvedValue(false);
+    const opener = Platform.OS === 'android' ? 'sendIntent' : 'openSettings';
+    const open = jest.spyOn(Linking, opener).mockClear().mockResolvedValue();
+    const { stored } = await openVisit();
+    await checkIn();
+    sees('location unavailable');
+    sees(/services were turned off/);
+    press('Open settings');
+    expect(await stored()).toMatchObject({ checkInNoFixReason: 'services_off' });
+    expect(open).toHaveBeenCalledTimes(1);
+    expect(prompt).not.toHaveBeenCalled();
+  });
+});
+
+describe('the fix', () => {
+  test('is never the previous shop’s, however recent', async () => {
+    const lastShop = position(40);
+    gps.mockResolvedValue(lastShop);
+    phone.getLastKnownPositionAsync.mockResolvedValue(lastShop);
+    const { stored } = await openVisit();
+    await checkIn();
+    await goToNextStop();
+    await checkIn(3000);
+    sees('Finding your location…');
+    gps.mockImplementation(async () => position(300));
+    await wait(2000);
+    expect(await stored(0)).toMatchObject({ checkInDistanceM: 40 });
+    expect(await stored(1)).toMatchObject({ checkInDistanceM: 300 });
+  });
+
+  test('that comes after the next check-in is not given to the last one', async () => {
+    gps.mockImplementation(after(5000, () => position(300)));
+    const { stored } = await openVisit();
+    await checkIn();
+    await goToNextStop();
+    await checkIn(11_000);
+    expect(await stored(0)).toMatchObject({ checkInLat: null, checkInNoFixReason: 'no_fix_in_time' });
+    expect(await stored(1)).toMatchObject({ checkInDistanceM: 300 });
+  });
+
+  test('indoors comes from Wi-Fi, or else from the walk across the parking lot', async () => {
+    gps.mockImplementation(async ({ accuracy }) =>
+      accuracy === Location.Accuracy.High ? never() : position(70, { accuracy: 65 }),
+    );
+    const { stored } = await openVisit();
+    await checkIn();
+    expect(await stored(0)).toMatchObject({ checkInDistanceM: 70 });
+
+    await goToNextStop();
+    await wait(120_000);
+    gps.mockImplementation(never);
+    phone.getLastKnownPositionAsync.mockResolvedValue(position(25, { ageMs: 30_000 }));
+    await checkIn(11_000);
+    expect(await stored(1)).toMatchObject({ checkInDistanceM: 25 });
+  });
+
+  test('at 501 m warns in a toast and on the visit, and a mock location is marked', async () => {
+    gps.mockImplementation(async () => position(501, { accuracy: 0, mocked: true }));
+    const { stored } = await openVisit();
+    await checkIn();
+    sees(/^501 m from the shop\. Checked in more than 500 m away/);
+    sees('501 m from the shop');
+    sees('Mock location');
+    expect(await stored()).toMatchObject({ checkInDistanceM: 501, checkInMocked: true });
+  });
+});
+
+test('the keyboard gets the buttons’ room, and they return with the outcome still chosen', async () => {
+  const keyboardIs = (isVisible: boolean) =>
+    jest.mocked(useKeyboardState).mockImplementation((select: any) => select({ isVisible }));
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockImplementation(() => keyboardIs(false));
+  const { stored } = await openVisit();
+  await checkIn();
+  press('No contact', 'radio');
+
+  keyboardIs(true);
+  fireEvent(screen.getByLabelText('Notes'), 'focus');
+  // Dictation rewrites what it has heard so far.
+  for (const heard of ['knee', 'needs for', 'Needs four rotors 👍']) {
+    fireEvent.changeText(screen.getByLabelText('Notes'), heard);
+  }
+  await wait(2000);
+  expect(screen.queryByRole('button', { name: 'Check out' })).toBeNull();
+  press('Done typing');
+  expect(dismiss).toHaveBeenCalled();
+
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Needs four rotors 👍 today');
+  await wait(2000);
+  press('Check out');
+  expect(await stored()).toMatchObject({
+    outcome: 'no_contact',
+    notes: 'Needs four rotors 👍 today',
+  });
+});
