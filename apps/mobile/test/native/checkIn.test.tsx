@@ -13,6 +13,7 @@ import { renderApp } from './support/renderApp';
 jest.mock('@/services/serverAddress', () => ({
   serverAddress: { configured: 'http://stand-in.invalid', changeable: false },
 }));
+jest.mock('@/features/reminders', () => new Proxy({}, { get: () => () => null }));
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3, High: 4 },
   hasServicesEnabledAsync: jest.fn(),
