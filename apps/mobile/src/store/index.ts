@@ -3,6 +3,7 @@ export type { AccountState } from './accountStore';
 export { notesStatusIn, type NotesStatus } from './drafts/notesStatus';
 export { AccountProvider } from './hooks/AccountProvider';
 export { attempt, showFieldErrors } from './hooks/failures';
+export { QuietWhileHidden } from './hooks/QuietWhileHidden';
 export * from './hooks/records';
 export { SessionContext, useAccount, useSession, useSessionState } from './hooks/session';
 export { useDraftForm, type DraftForm } from './hooks/useDraftForm';

@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { useSyncExternalStore } from 'react';
 import { Keyboard, Linking, Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { HeldText } from '@/components/form';
 import { STAND_IN_URL, StandIn } from '@/services/api/standIn';
 import { thisDevice } from '@/services/thisDevice';
 import { Session } from '@/store';
@@ -42,7 +44,8 @@ const position = (metres: number, { accuracy = 10, ageMs = 0, mocked = false } =
   mocked,
 });
 
-const permissionIs = (state: object) => phone.getForegroundPermissionsAsync.mockResolvedValue(state);
+const permissionIs = (state: object) =>
+  phone.getForegroundPermissionsAsync.mockResolvedValue(state);
 const userAnswers = (state: object) =>
   prompt.mockImplementation(async () => (permissionIs(state), state));
 const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -194,12 +197,18 @@ describe('with no usable fix, the visit says why', () => {
     sees('location unavailable');
     sees(/found no position in time/);
     await wait(20_000);
-    expect(await stored()).toMatchObject({ checkInLat: null, checkInNoFixReason: 'no_fix_in_time' });
+    expect(await stored()).toMatchObject({
+      checkInLat: null,
+      checkInNoFixReason: 'no_fix_in_time',
+    });
   });
 
   test.each([
     ['the call fails', () => gps.mockRejectedValue(new Error('Location is unavailable'))],
-    ['the permission call hangs', () => phone.getForegroundPermissionsAsync.mockImplementation(never)],
+    [
+      'the permission call hangs',
+      () => phone.getForegroundPermissionsAsync.mockImplementation(never),
+    ],
   ])('%s', async (_, arrange) => {
     arrange();
     const { stored } = await openVisit();
@@ -245,7 +254,10 @@ describe('the fix', () => {
     await checkIn();
     await goToNextStop();
     await checkIn(11_000);
-    expect(await stored(0)).toMatchObject({ checkInLat: null, checkInNoFixReason: 'no_fix_in_time' });
+    expect(await stored(0)).toMatchObject({
+      checkInLat: null,
+      checkInNoFixReason: 'no_fix_in_time',
+    });
     expect(await stored(1)).toMatchObject({ checkInDistanceM: 300 });
   });
 
@@ -277,14 +289,16 @@ describe('the fix', () => {
 });
 
 test('the keyboard gets the buttons’ room, and they return with the outcome still chosen', async () => {
-  const keyboardIs = (isVisible: boolean) =>
-    jest.mocked(useKeyboardState).mockImplementation((select: any) => select({ isVisible }));
-  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockImplementation(() => keyboardIs(false));
+  const keyboard = new HeldText('down');
+  jest.mocked(useKeyboardState).mockImplementation(function useFaked(select: any) {
+    return select({ isVisible: useSyncExternalStore(keyboard.subscribe, keyboard.get) === 'up' });
+  });
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockImplementation(() => keyboard.set('down'));
   const { stored } = await openVisit();
   await checkIn();
   press('No contact', 'radio');
 
-  keyboardIs(true);
+  act(() => keyboard.set('up'));
   fireEvent(screen.getByLabelText('Notes'), 'focus');
   // Dictation rewrites what it has heard so far.
   for (const heard of ['knee', 'needs for', 'Needs four rotors 👍']) {

@@ -1,4 +1,4 @@
-import { useContext, type ReactElement } from 'react';
+import { memo, useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton } from '../ui';
@@ -7,7 +7,7 @@ import { HeaderSlots } from './HeaderSlots';
 
 type Props = { title: string; tab: boolean; onBack?: () => void };
 
-export function TopBar({ title, tab, onBack = goBack }: Props): ReactElement {
+export const TopBar = memo(function TopBar({ title, tab, onBack = goBack }: Props): ReactElement {
   const { right, openMenu } = useContext(HeaderSlots);
   const insets = useSafeAreaInsets();
   return (
@@ -35,4 +35,4 @@ export function TopBar({ title, tab, onBack = goBack }: Props): ReactElement {
       </View>
     </View>
   );
-}
+});

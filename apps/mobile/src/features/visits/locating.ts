@@ -5,6 +5,8 @@ import { showToast } from '@/services/toast';
 import { attempt, rowOf, rowsOf, tableOf, type Account } from '@/store';
 import { describeLocation } from './describeLocation';
 
+const START_AFTER_MS = 50;
+
 /** In memory only: if the app dies while locating, the visit stands with no location. */
 let search: { visitId: string; answered: boolean } | null = null;
 const listeners = new Set<() => void>();
@@ -74,9 +76,11 @@ export function locateCheckIn(account: Account, visitId: string): void {
   // Whatever the last stop's search finds from now on would be this stop's position.
   if (search && !search.answered) attach(account, search.visitId, 'no_fix_in_time');
   setSearch({ visitId, answered: false });
-  void locate(leftLastStopAt(account, visit), (result) => {
+  const report = (result: FixResult): void => {
     if (search?.visitId !== visitId) return;
     attach(account, visitId, result);
     setSearch({ visitId, answered: true });
-  });
+  };
+  // After the editor has been drawn, which an instant fix would otherwise hold up.
+  setTimeout(() => void locate(leftLastStopAt(account, visit), report), START_AFTER_MS);
 }

@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { HeaderSlots } from '@/components/layout';
 import { SyncButton } from '@/features/sync';
-import { AccountProvider, useSession, useSessionState } from '@/store';
+import { AccountProvider, QuietWhileHidden, useSession, useSessionState } from '@/store';
 import { MemberMenu } from '../components/MemberMenu';
 import { Watchers } from '../components/Watchers';
 
@@ -16,7 +16,12 @@ export function MemberPages(): ReactElement | null {
   return (
     <AccountProvider key={account.store.getState().records.me.id} account={account}>
       <HeaderSlots value={slots}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ navigation, children }) => (
+            <QuietWhileHidden screen={navigation}>{children}</QuietWhileHidden>
+          )}
+        />
       </HeaderSlots>
       <MemberMenu visible={menuOpen} onClose={() => setMenuOpen(false)} />
       <Watchers />

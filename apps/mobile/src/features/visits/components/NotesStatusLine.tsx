@@ -1,7 +1,8 @@
-import { LIMITS } from '@crm/domain';
+import { characterCount, LIMITS } from '@crm/domain';
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { HeldText } from '@/components/form';
 import { AppText, IconLine, type IconName, type TextTone } from '@/components/ui';
 import { countOf } from '@/services/format';
 import { notesStatusIn, useAccountState, type NotesStatus } from '@/store';
@@ -24,18 +25,19 @@ const LINES: Record<NotesStatus | 'empty', { text: string; tone: TextTone; icon:
   },
 };
 
-type Props = {
-  visitId: string;
-  empty: boolean;
-  behind: boolean;
-  /** Characters left, once the limit is near; negative past it. */
-  room: number | null;
-};
+const COUNT_FROM = LIMITS.notes - 2000;
 
-export const NotesStatusLine = memo(function NotesStatusLine(props: Props): ReactElement {
-  const { visitId, empty, behind, room } = props;
+/** Characters left, once the limit is near; negative past it. */
+function roomLeft(text: string): number | null {
+  const count = text.length < COUNT_FROM ? 0 : characterCount(text);
+  return count < COUNT_FROM ? null : LIMITS.notes - count;
+}
+
+type Props = { visitId: string; held: HeldText; behind: boolean };
+
+export function NotesStatusLine({ visitId, held, behind }: Props): ReactElement {
+  const empty = useSyncExternalStore(held.subscribe, () => held.get() === '');
   const status = useAccountState((state) => notesStatusIn(state, visitId));
-  const limit = LIMITS.notes.toLocaleString('en-US');
   return (
     <View testID="notes-status" className="gap-1">
       <IconLine
@@ -47,13 +49,21 @@ export const NotesStatusLine = memo(function NotesStatusLine(props: Props): Reac
           Another device has changed this text. It updates when you leave the box.
         </AppText>
       )}
-      {room !== null && (
-        <AppText variant="detail" tone={room < 0 ? 'red' : 'amber'}>
-          {room < 0
-            ? `${countOf(-room, 'character')} over the limit of ${limit}. Nothing is cut, but changes stay on this phone until it fits.`
-            : `${countOf(room, 'character')} left of ${limit}`}
-        </AppText>
-      )}
+      <RoomLeft held={held} />
     </View>
   );
-});
+}
+
+const LIMIT = LIMITS.notes.toLocaleString('en-US');
+
+function RoomLeft({ held }: { held: HeldText }): ReactElement | null {
+  const room = useSyncExternalStore(held.subscribe, () => roomLeft(held.get()));
+  if (room === null) return null;
+  return (
+    <AppText variant="detail" tone={room < 0 ? 'red' : 'amber'}>
+      {room < 0
+        ? `${countOf(-room, 'character')} over the limit of ${LIMIT}. Nothing is cut, but changes stay on this phone until it fits.`
+        : `${countOf(room, 'character')} left of ${LIMIT}`}
+    </AppText>
+  );
+}

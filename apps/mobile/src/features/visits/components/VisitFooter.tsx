@@ -1,5 +1,5 @@
 import type { Visit } from '@crm/domain';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, TextLink } from '@/components/ui';
@@ -13,7 +13,7 @@ import { OnwardBar } from './OnwardBar';
 type Props = { visit: Visit };
 
 /** The rep's main buttons. While a keyboard is up they give their room to the text. */
-export function RepFooter({ visit }: Props): ReactElement {
+export const RepFooter = memo(function RepFooter({ visit }: Props): ReactElement {
   const account = useAccount();
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
@@ -38,7 +38,7 @@ export function RepFooter({ visit }: Props): ReactElement {
       </View>
     </>
   );
-}
+});
 
 /** How a manager ends a visit that its rep left in progress. */
 export function ManagerFooter({ visit }: Props): ReactElement {

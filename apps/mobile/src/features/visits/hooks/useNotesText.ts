@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import { HeldText } from '@/components/form';
 import { notesStatusIn, rowOf, tableOf, useAccount, useAccountState } from '@/store';
 
 export interface NotesText {
-  text: string;
+  held: HeldText;
   /** The visit holds text from another device, which the editor shows once it is left. */
   behind: boolean;
   onChangeText(text: string): void;
@@ -16,30 +17,27 @@ export interface NotesText {
  */
 export function useNotesText(visitId: string, stored: string): NotesText {
   const { notes } = useAccount();
+  const [held] = useState(() => new HeldText(notes.textOf(visitId) ?? stored));
+  const [focused, setFocused] = useState(false);
   const storedHasAllTyped = useAccountState(
     (state) =>
       ['unsynced', 'synced'].includes(notesStatusIn(state, visitId)) &&
       rowOf(tableOf(state, 'visits'), visitId) !== undefined,
   );
-  const [text, setText] = useState(() => notes.textOf(visitId) ?? stored);
-  const [focused, setFocused] = useState(false);
-  const differs = storedHasAllTyped && text !== stored;
-  if (differs && !focused) setText(stored);
+  const differs = useSyncExternalStore(held.subscribe, () => held.get() !== stored);
+  const outdated = differs && storedHasAllTyped;
 
-  // Dictation and autocorrect can report twice before React has drawn once.
-  const held = useRef(text);
-  useEffect(() => {
-    held.current = text;
-  }, [text]);
+  useLayoutEffect(() => {
+    if (outdated && !focused && notes.textOf(visitId) === undefined) held.set(stored);
+  }, [outdated, focused, notes, visitId, held, stored]);
   useEffect(() => () => void notes.commit(), [notes]);
 
   return {
-    text,
-    behind: differs && focused,
+    held,
+    behind: outdated && focused,
     onChangeText(typed) {
-      notes.type(visitId, typed, held.current);
-      held.current = typed;
-      setText(typed);
+      notes.type(visitId, typed, held.get());
+      held.set(typed);
     },
     onFocus: () => setFocused(true),
     onBlur() {

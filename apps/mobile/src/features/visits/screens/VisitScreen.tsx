@@ -1,5 +1,6 @@
+import type { Visit } from '@crm/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Page } from '@/components/layout';
 import { Notice } from '@/components/ui';
@@ -25,19 +26,20 @@ export function VisitScreen(): ReactElement {
 function VisitPage({ id }: { id: string }): ReactElement {
   const { fetched, visit, editable, gone } = useShownVisit(id);
   const me = useMe();
-  const customer = useRecord('customers', visit?.customerId);
+  // What lies under the editor follows a frame later, so that a tap is answered sooner.
+  const settled = useDeferredValue(visit, null);
   const scroll = useRef<KeyboardAwareScrollViewRef>(null);
 
   // The editor opens at the top, wherever the rep had read down to.
   useEffect(() => {
-    if (editable) scroll.current?.scrollTo({ y: 0, animated: false });
+    if (editable) requestAnimationFrame(() => scroll.current?.scrollTo({ y: 0, animated: false }));
   }, [editable]);
 
   if (!visit) return <RecordMissing title="Visit" fetched={fetched} />;
   const mine = visit.repId === me.id;
   const started = visit.checkInAt !== null;
   const footer = mine ? (
-    <RepFooter visit={visit} />
+    <RepFooter visit={settled?.status === 'planned' ? settled : visit} />
   ) : (
     visit.status === 'in_progress' && <ManagerFooter visit={visit} />
   );
@@ -57,10 +59,22 @@ function VisitPage({ id }: { id: string }): ReactElement {
       {(editable || started || visit.notes !== '') && (
         <VisitNotes visit={visit} editable={editable} />
       )}
-      {started && customer && <FollowUpTiles visitId={id} customerId={customer.id} />}
-      {visit.status !== 'cancelled' && <VisitProgress visit={visit} />}
-      <Briefing visitId={id} customerId={visit.customerId} />
-      {visit.status === 'planned' && !gone && <PlanTiles visit={visit} />}
+      {settled && <BelowTheNotes visit={settled} gone={gone} />}
     </Page>
   );
 }
+
+type BelowProps = { visit: Visit; gone: boolean };
+
+const BelowTheNotes = memo(function BelowTheNotes({ visit, gone }: BelowProps): ReactElement {
+  const { id, customerId, status } = visit;
+  const customer = useRecord('customers', customerId);
+  return (
+    <>
+      {visit.checkInAt && customer && <FollowUpTiles visitId={id} customerId={customerId} />}
+      {status !== 'cancelled' && <VisitProgress visit={visit} />}
+      <Briefing visitId={id} customerId={customerId} />
+      {status === 'planned' && !gone && <PlanTiles visit={visit} />}
+    </>
+  );
+});

@@ -1,0 +1,18 @@
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { TextInput } from 'react-native';
+import type { HeldTextInputProps } from './HeldText';
+
+/** The browser shows typing by itself, so React draws nothing for a keystroke. */
+export function HeldTextInput({ held, ...input }: HeldTextInputProps): ReactElement {
+  const ref = useRef<TextInput>(null);
+  const [first] = useState(held.get);
+  useLayoutEffect(
+    () =>
+      held.subscribe(() => {
+        const box = ref.current as unknown as HTMLTextAreaElement | null;
+        if (box && box.value !== held.get()) box.value = held.get();
+      }),
+    [held],
+  );
+  return <TextInput {...input} ref={ref} defaultValue={first} />;
+}
