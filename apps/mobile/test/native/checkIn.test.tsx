@@ -15,6 +15,7 @@ import { renderApp } from './support/renderApp';
 jest.mock('@/services/serverAddress', () => ({
   serverAddress: { configured: 'http://stand-in.invalid', changeable: false },
 }));
+// Reminders draw nothing here: they would need the phone's notifications faked too.
 jest.mock('@/features/reminders', () => new Proxy({}, { get: () => () => null }));
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3, High: 4 },

@@ -23,4 +23,6 @@ export class HeldText {
 }
 
 /** `onChangeText` must put the new text in `held`. */
-export type HeldTextInputProps = Omit<TextInputProps, 'value' | 'defaultValue'> & { held: HeldText };
+export type HeldTextInputProps = Omit<TextInputProps, 'value' | 'defaultValue'> & {
+  held: HeldText;
+};
