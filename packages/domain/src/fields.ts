@@ -131,14 +131,23 @@ export function flag(label: string): yup.BooleanSchema<boolean | undefined> {
   return yup.boolean().label(label).typeError(`${label} must be true or false`).strict();
 }
 
-/** An object's declared fields only, so that a client cannot set what the server owns. */
-function declaredFields(schema: yup.AnyObjectSchema, given: unknown): unknown {
-  if (typeof given !== 'object' || given === null || Array.isArray(given)) return given;
+/** What the schema declares and no more, so that a client cannot set what the server owns. */
+function declaredPart(schema: unknown, given: unknown): unknown {
+  if (typeof given !== 'object' || given === null || schema instanceof yup.MixedSchema)
+    return given;
+  if (schema instanceof yup.ArraySchema && Array.isArray(given)) {
+    const max = schema.tests.find(({ OPTIONS }) => OPTIONS?.name === 'max')?.OPTIONS?.params?.max;
+    // One item past the limit is enough to refuse, however many were sent.
+    const items = given.slice(0, Number(max ?? Infinity) + 1);
+    return items.map((item) => declaredPart(schema.innerType, item));
+  }
+  // Still the wrong type, but yup would call the original's `toString`, which JSON can replace.
+  if (!(schema instanceof yup.ObjectSchema)) return {};
+  if (Array.isArray(given)) return [];
   return Object.fromEntries(
     Object.entries(schema.fields).flatMap(([name, field]) => {
       const value = (given as Record<string, unknown>)[name];
-      if (value === undefined) return [];
-      return [[name, field instanceof yup.ObjectSchema ? declaredFields(field, value) : value]];
+      return value === undefined ? [] : [[name, declaredPart(field, value)]];
     }),
   );
 }
@@ -152,7 +161,7 @@ export function parse<Schema extends yup.AnyObjectSchema>(
     throw new Refusal(400, { code: 'invalid', message: 'The body must be a JSON object' });
   }
   try {
-    return schema.validateSync(declaredFields(schema, input), { abortEarly: false });
+    return schema.validateSync(declaredPart(schema, input), { abortEarly: false });
   } catch (error) {
     if (!yup.ValidationError.isError(error)) throw error;
     const fields: Record<string, string> = {};

@@ -9,8 +9,15 @@ export interface Upload {
 
 const FORM_LIMITS = { files: 1, fields: 10, parts: 11, fieldSize: 1000 };
 
-/** Reads a multipart form with the field `file`, holding no more than `maxBytes` of it. */
-export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
+/** Room for a form's boundaries, headings and text fields. */
+const FORM_OVERHEAD_BYTES = 20_000;
+
+function tooLarge(maxBytes: number): Refusal {
+  const message = `The file can be at most ${maxBytes / 1_000_000} MB`;
+  return new Refusal(413, { code: 'too_large', message, fields: { file: message } });
+}
+
+async function readForm(request: FastifyRequest, maxBytes: number): Promise<Upload> {
   let bytes: Buffer | undefined;
   const fields: [string, unknown][] = [];
   try {
@@ -20,14 +27,26 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
       else part.file.resume();
     }
   } catch (error) {
-    if ((error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE') {
-      const message = `The file can be at most ${maxBytes / 1_000_000} MB`;
-      throw new Refusal(413, { code: 'too_large', message, fields: { file: message } });
-    }
+    if ((error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge(maxBytes);
     // The form parser's other errors carry no status, and each is about what was sent.
     const message = 'The body must be a multipart form with one file';
     throw new Refusal(400, { code: 'invalid', message });
   }
   if (!bytes) throw invalid('file', 'Send a file in the field "file"');
   return { bytes, fields: Object.fromEntries(fields) };
+}
+
+/** Reads a multipart form with the field `file`, holding no more than `maxBytes` of it. */
+export function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
+  return new Promise((resolve, reject) => {
+    readForm(request, maxBytes).then(resolve, reject);
+    // The parser reports an oversized part only at its end, however far off that is.
+    let allowance = maxBytes + FORM_OVERHEAD_BYTES;
+    request.raw.on('data', function count(chunk: Buffer) {
+      allowance -= chunk.length;
+      if (allowance >= 0) return;
+      request.raw.off('data', count).unpipe().resume();
+      reject(tooLarge(maxBytes));
+    });
+  });
 }

@@ -18,21 +18,8 @@ const keyedCall = object({
   .typeError('Each call must be an object')
   .required();
 
-const tooLong = (calls: unknown): calls is unknown[] =>
-  Array.isArray(calls) && calls.length > LIMITS.batchCalls;
-
-/** yup's own casting trips over keys such as `constructor`. */
-function declaredOnly(call: unknown): unknown {
-  if (typeof call !== 'object' || call === null) return call;
-  const { key, method, path, body } = call as KeyedCall;
-  return { key, method, path, body };
-}
-
 export const batchSchema = object({
   calls: array(keyedCall)
-    // One call past the limit is enough to refuse, however many were sent.
-    .transform((calls: unknown) => (tooLong(calls) ? calls.slice(0, LIMITS.batchCalls + 1) : calls))
-    .transform((calls: unknown) => (Array.isArray(calls) ? calls.map(declaredOnly) : calls))
     .typeError('Calls must be a list')
     .max(LIMITS.batchCalls, `A batch holds at most ${LIMITS.batchCalls} calls`)
     .required('Calls must be a list'),
