@@ -27,7 +27,7 @@ async function checkWebApp(url: string): Promise<void> {
   const script = /<script src="([^"]+\.js)"/.exec(page)?.[1];
   assert(script, 'The page names no script');
   const code = await (await fetch(url + script)).text();
-  const assets = new Set(code.match(/\/assets\/[^"]+\.(ttf|png)/g));
+  const assets = new Set(code.match(/(?<=")\/assets\/[^"]+\.(ttf|png)/g));
   assert(assets.size > 0, 'The script names no fonts or pictures');
   for (const asset of assets) assert((await fetch(url + asset)).ok, `${asset} is missing`);
 }
@@ -73,13 +73,13 @@ async function checkInstall(source: string, folder: string): Promise<void> {
 main(async () => {
   const folder = realpathSync(mkdtempSync(path.join(tmpdir(), 'crm-package-')));
   try {
-    run(`npm pack --loglevel=error --pack-destination "${folder}"`, root);
-    const sources = {
-      tarball: path.join(folder, `${name}-${version}.tgz`),
-      git: `git+${pathToFileURL(path.resolve(root))}`,
-    };
-    for (const [kind, source] of Object.entries(sources)) {
-      if ((process.argv[2] ?? kind) === kind) await checkInstall(source, path.join(folder, kind));
+    const only = process.argv[2];
+    if (only !== 'git') {
+      run(`npm pack --loglevel=error --pack-destination "${folder}"`, root);
+      await checkInstall(path.join(folder, `${name}-${version}.tgz`), path.join(folder, 'tarball'));
+    }
+    if (only !== 'tarball') {
+      await checkInstall(`git+${pathToFileURL(path.resolve(root))}`, path.join(folder, 'git'));
     }
   } finally {
     rmSync(folder, { recursive: true, force: true });
