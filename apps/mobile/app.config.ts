@@ -17,6 +17,8 @@ const config: ExpoConfig = {
     // Tokens are kept in AsyncStorage, which a backup would copy off the phone.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_BLUE },
+    // Without it, Android may deliver a visit's reminder after the visit.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.ACCESS_BACKGROUND_LOCATION',
       'android.permission.RECORD_AUDIO',

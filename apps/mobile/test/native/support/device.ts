@@ -45,3 +45,5 @@ jest.mock('react-native-screens', () => ({
   ...jest.requireActual('react-native-screens'),
   enableScreens: jest.fn(),
 }));
+
+jest.mock('expo-notifications', () => require('./notifications'));

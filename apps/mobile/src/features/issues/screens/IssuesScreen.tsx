@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Page } from '@/components/layout';
 import { FilterPills, LongList, NothingYet, SkeletonRows, type Choice } from '@/components/ui';
 import { OlderRecords, PRIORITY_CHOICES } from '@/features/directory';
-import { useAccount, useLoaded } from '@/store';
+import { useLoaded, usePullToRefresh } from '@/store';
 import { IssueFigures } from '../components/IssueFigures';
 import { IssueRow } from '../components/IssueRow';
 import { useIssueList } from '../hooks/useIssueList';
@@ -17,7 +17,7 @@ const PRIORITY_FILTERS: Choice<Priority | null>[] = [
 const logIssue = (): void => router.push('/issues/new');
 
 export function IssuesScreen(): ReactElement {
-  const { sync } = useAccount();
+  const refresh = usePullToRefresh();
   const loaded = useLoaded();
   const list = useIssueList();
   const header = (
@@ -54,7 +54,7 @@ export function IssuesScreen(): ReactElement {
         header={header}
         empty={loaded && !list.older.loading ? empty : <SkeletonRows />}
         footer={<OlderRecords noun="issues" fetched={list.older} />}
-        onRefresh={() => void sync.records()}
+        {...refresh}
       />
     </Page>
   );

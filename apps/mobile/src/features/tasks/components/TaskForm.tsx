@@ -11,7 +11,7 @@ import {
 } from '@/features/directory';
 import { useToday } from '@/store';
 import { useTaskForm, type TaskFormStart } from '../hooks/useTaskForm';
-import { DoneSwitch } from './DoneSwitch';
+import { TaskHeading } from './TaskHeading';
 
 export function TaskForm(start: TaskFormStart): ReactElement {
   const { task, visitId } = start;
@@ -25,7 +25,7 @@ export function TaskForm(start: TaskFormStart): ReactElement {
       footer={<Button label="Save task" onPress={draft.submit} />}
     >
       <RestoredDraft draft={draft} />
-      {task && <DoneSwitch task={task} />}
+      {task && <TaskHeading task={task} />}
       <TextField control={control} name="title" label="Title" placeholder="What needs doing" />
       <CustomerField control={control} name="customerId" optional disabled={Boolean(visitId)} />
       <AssigneeField control={control} name="assigneeId" customerId={customerId} />

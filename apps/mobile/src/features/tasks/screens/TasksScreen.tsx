@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Page } from '@/components/layout';
 import { FilterPills, LongList, NothingYet, SkeletonRows, type Choice } from '@/components/ui';
 import { OlderRecords } from '@/features/directory';
-import { useAccount, useHistory, useLoaded, useRecords } from '@/store';
+import { useHistory, useLoaded, usePullToRefresh, useRecords } from '@/store';
 import { TaskFigures } from '../components/TaskFigures';
 import { TaskRow } from '../components/TaskRow';
 
@@ -17,7 +17,7 @@ function byStatus(tasks: readonly Task[]): Record<TaskStatus, Task[]> {
 }
 
 export function TasksScreen(): ReactElement {
-  const { sync } = useAccount();
+  const refresh = usePullToRefresh();
   const loaded = useLoaded();
   const [status, setStatus] = useState<TaskStatus>('open');
   const older = useHistory('tasks', status === 'done' ? { status } : null);
@@ -50,7 +50,7 @@ export function TasksScreen(): ReactElement {
         header={header}
         empty={loaded && !older.loading ? empty : <SkeletonRows />}
         footer={<OlderRecords noun="tasks" fetched={older} />}
-        onRefresh={() => void sync.records()}
+        {...refresh}
       />
     </Page>
   );

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { Page } from '@/components/layout';
 import { LongList, SkeletonRows } from '@/components/ui';
+import { ReminderOffer } from '@/features/reminders';
 import { useIsManager, useLoaded, usePullToRefresh } from '@/store';
 import { agendaRows } from '../components/agendaRows';
 import { DayAtAGlance } from '../components/DayAtAGlance';
@@ -22,7 +23,14 @@ export function TodayScreen(): ReactElement {
         keyOf={(row) => row.key}
         kindOf={(row) => row.kind}
         renderItem={(row) => row.element}
-        header={loaded ? <DayAtAGlance agenda={agenda} /> : undefined}
+        header={
+          loaded ? (
+            <>
+              <DayAtAGlance agenda={agenda} />
+              <ReminderOffer />
+            </>
+          ) : undefined
+        }
         empty={<SkeletonRows />}
         {...refresh}
       />
