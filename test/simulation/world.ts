@@ -116,14 +116,22 @@ export class World {
 
   /** Lets every app do what it can without the network or more time. */
   async drain() {
+    const isBusy = (handset: Handset) => this.clearAwayDead(handset) || handset.phone.fireTimers();
     do await runReadyWork();
-    while (this.handsets.filter(({ phone }) => phone.fireTimers()).length > 0);
-    for (const handset of this.handsets) {
-      for (const { device } of handset.apps) {
-        if (device.diedWriting) this.note('killed between two storage writes', handset.name);
-      }
-      handset.apps = handset.apps.filter((app) => app.device.alive);
-    }
+    while (this.handsets.filter(isBusy).length > 0);
     this.journal.observe();
+  }
+
+  /** True if that brings another tab to the front. */
+  private clearAwayDead(handset: Handset) {
+    const [front] = handset.apps;
+    for (const { device } of handset.apps) {
+      if (device.diedWriting) this.note('killed between two storage writes', handset.name);
+    }
+    handset.apps = handset.apps.filter((app) => app.device.alive);
+    const [next] = handset.apps;
+    if (!next || next === front) return false;
+    next.device.wake();
+    return true;
   }
 }

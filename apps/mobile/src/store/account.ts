@@ -70,6 +70,8 @@ export class Account {
     await this.notes.recover();
     this.listeners = [
       device.onHide(() => void Promise.all([this.notes.commit(), this.queue.flush()])),
+      device.onOtherTabWrite &&
+        device.onWake(() => this.notes.adoptOrphans().catch(() => undefined)),
       device.onOtherTabWrite?.((key) => {
         if (this.queue.owns(key)) this.followOtherTab().catch(() => undefined);
       }),

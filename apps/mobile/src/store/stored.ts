@@ -9,8 +9,9 @@ export function encode(value: unknown): string {
 
 /** Undefined for a value that is missing, damaged, or in a format that this version does not know. */
 export function decode<Value>(text: string | null | undefined): Value | undefined {
+  if (!text) return undefined;
   try {
-    const stored = JSON.parse(text ?? '') as { format: unknown; value: Value };
+    const stored = JSON.parse(text) as { format: unknown; value: Value };
     return stored.format === FORMAT ? stored.value : undefined;
   } catch {
     return undefined;

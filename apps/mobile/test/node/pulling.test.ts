@@ -98,6 +98,17 @@ test('a role change leads to a fresh download that spares the queue', async () =
   expect([app.isUnsynced(taskId), app.shown('tasks', taskId).title]).toEqual([true, 'Call back']);
 });
 
+test('a role held only between two pulls leaves nothing of its sight behind', async () => {
+  const { app, phone, link, work, manager, rep } = await repAtWork(server);
+  await manager.patch(`/members/${rep.id}`, { role: 'manager' });
+  link.disturb('/sync', faults.lostRequest);
+  const unassigned = await work.addCustomer('A-77');
+  await phone.settle();
+  await manager.patch(`/members/${rep.id}`, { role: 'rep' });
+  await app.account.sync.now();
+  expect(app.shown('customers', unassigned)).toBeUndefined();
+});
+
 test('records that a demotion could not erase at first are erased by the next sync', async () => {
   const { app, phone, manager, rep, otherRep, addTask } = await repAtWork(server);
   const others = await addTask({ assigneeId: otherRep.id });

@@ -207,7 +207,10 @@ test('a kill between any two storage writes of a sync neither hides nor doubles 
     const visitId = await work.addVisit(customer.id);
     await work.checkIn(visitId);
     await work.typeNotes(visitId, 'Spoke to Lee.');
-    await work.checkOut(visitId);
+    // The next visit's id puts it in the first shard to be stored.
+    const next = { id: phone.newId().replace(/..$/, '00'), scheduledAt: running.account.now() };
+    const ending = { status: 'completed', outcome: 'rescheduled', next } as const;
+    await running.account.submit(commands.checkOut, visitId, ending);
     running.device.killAfterWrites(writes);
     await phone.reconnect();
     survived = running.device.alive;

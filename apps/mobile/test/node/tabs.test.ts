@@ -43,6 +43,16 @@ test('the work of a closed tab, photos included, is sent by the one that stays',
   expect([second.state.records.queue, phone.disk.keys('/queue/')]).toEqual([[], []]);
 });
 
+test('notes that a crashed tab had not queued yet are picked up by the other', async () => {
+  const { first, second, phone, rep, visit } = await twoTabs();
+  first.account.notes.type(visit.id, 'Left words.', '');
+  await phone.advance(500);
+  first.device.kill();
+  second.device.wake();
+  await phone.settle();
+  expect((await rep.get(`/visits/${visit.id}`)).notes).toBe('Left words.');
+});
+
 test('notes typed in both tabs keep both sides’ words', async () => {
   const { first, second, phone, rep, visit } = await twoTabs();
   await workOn(first).typeNotes(visit.id, 'Left words.');

@@ -20,9 +20,12 @@ export interface Pull {
   after?: Place;
 }
 
-/** A cursor is good only for the member, role and database that it was made for. */
+/**
+ * A cursor is good only for the member, role and database that it was made for. The version also
+ * tells of a role held between two pulls, under which a write's reply may have shown more.
+ */
 function holderOf({ member, feed }: MemberCaller): string {
-  return digest(`${feed.epoch} ${member.id} ${member.role}`).slice(0, 16);
+  return digest(`${feed.epoch} ${member.id} ${member.role} ${member.version}`).slice(0, 16);
 }
 
 export function cursorAfter(caller: MemberCaller, seq: number): string {

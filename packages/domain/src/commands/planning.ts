@@ -79,6 +79,8 @@ export function* cloneAsPlanned(
   next: { id?: string; scheduledAt: string },
 ): Reading<void> {
   const id = next.id ?? workspace.context.newId();
+  // A phone that was killed while storing the server's answer may hold the clone and no more.
+  if (workspace.context.redrawing && (yield* workspace.find('visits', id))) return;
   yield* workspace.requireUnused('visits', id);
   // If the shop has changed hands, its next visit is the new rep's.
   const customer = yield* workspace.find('customers', customerId);

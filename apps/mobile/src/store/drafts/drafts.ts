@@ -21,10 +21,11 @@ export class Drafts {
     this.prefix = `${scope.prefix}draft/`;
   }
 
-  async load(): Promise<void> {
+  /** Takes in the stored drafts whose names start so, but for those that it holds already. */
+  async load(start = ''): Promise<void> {
     for (const [name, text] of await readUnder(this.scope.device.storage, this.prefix)) {
       const value = decode(text);
-      if (value === undefined) continue;
+      if (value === undefined || !name.startsWith(start) || this.values.has(name)) continue;
       this.values.set(name, value);
       this.note(name, 'saved');
     }

@@ -70,6 +70,12 @@ export class NoteDrafts {
     return this.commit();
   }
 
+  /** Queues what a crashed browser tab left behind, before typing here can overwrite it. */
+  async adoptOrphans(): Promise<void> {
+    await this.drafts.load(NAME_PREFIX);
+    await this.commit();
+  }
+
   visitIds(): string[] {
     const names = this.drafts.names().filter((name) => name.startsWith(NAME_PREFIX));
     return names.map((name) => name.slice(NAME_PREFIX.length));

@@ -54,12 +54,13 @@ function needOf(name: string): number {
 }
 
 function shardsOf(tables: Tables): [name: string, shard: Shard<Row>][] {
-  return BY_NEED.flatMap((collection) =>
-    tables[collection].map((shard, index): [string, Shard<Row>] => [
-      `${collection}/${index}`,
-      shard,
-    ]),
-  ).filter(([, shard]) => shard !== EMPTY_SHARD);
+  const shards: [string, Shard<Row>][] = [];
+  for (const collection of BY_NEED) {
+    tables[collection].forEach((shard, index) => {
+      if (shard !== EMPTY_SHARD) shards.push([`${collection}/${index}`, shard]);
+    });
+  }
+  return shards;
 }
 
 /** Keeps the confirmed records on disk, as far as they fit. Nothing here is irreplaceable. */

@@ -24,7 +24,7 @@ type Revision = QueueEdit & Partial<Pick<RecordsState, 'confirmed' | 'dealership
 
 /** A new write and the drawing that includes it. Costs the same however long the queue is. */
 export const writeAdded = createAction<{ write: QueuedWrite; drawing: Drawing }>('records/added');
-/** Changes to queued writes that leave their effect as it is. */
+/** Changes to queued writes that leave their effect and their order as they are. */
 export const queueAnnotated = createAction<QueueEdit>('records/annotated');
 /** Changes to the confirmed records or the queue, after which all is drawn again. */
 export const recordsRevised = createAction<Revision>('records/revised');
@@ -34,6 +34,18 @@ function edited(queue: readonly QueuedWrite[], edit: QueueEdit): readonly Queued
   if (put.length + removed.length === 0) return queue;
   const replaced = new Set([...removed, ...put.map((write) => write.id)]);
   return [...queue.filter((write) => !replaced.has(write.id)), ...put].sort(byOrder);
+}
+
+/** Nothing moves, so there is no sorting; searching from the end finds a note edit at once. */
+function annotated(before: readonly QueuedWrite[], edit: QueueEdit): readonly QueuedWrite[] {
+  const queue = before.slice();
+  const replace = (id: string, ...by: QueuedWrite[]): void => {
+    const index = queue.findLastIndex((write) => write.id === id);
+    if (index >= 0) queue.splice(index, 1, ...by);
+  };
+  for (const write of edit.put ?? []) replace(write.id, write);
+  for (const id of edit.removed ?? []) replace(id);
+  return queue;
 }
 
 function revised(state: RecordsState, revision: Revision): RecordsState {
@@ -56,7 +68,7 @@ export function recordsReducer(me: Member, dealership: Dealership): Reducer<Reco
       return { ...state, ...drawing, queue: [...state.queue, write] };
     }
     if (queueAnnotated.match(action)) {
-      return { ...state, queue: edited(state.queue, action.payload) };
+      return { ...state, queue: annotated(state.queue, action.payload) };
     }
     return recordsRevised.match(action) ? revised(state, action.payload) : state;
   };

@@ -7,7 +7,7 @@ import {
   type signInSchema,
   type signUpSchema,
 } from '@crm/domain';
-import { configureStore, type Store } from '@reduxjs/toolkit';
+import { configureStore, Tuple, type Store } from '@reduxjs/toolkit';
 import type { InferType } from 'yup';
 import { Api, Http } from '@/services/api';
 import type { Device } from '@/services/device';
@@ -20,7 +20,11 @@ const SERVER_KEY = 'crm/server';
 
 /** Who is signed in on this device. Its methods reject with a Refusal or Trouble. */
 export class Session {
-  readonly store: Store<SessionState> = configureStore({ reducer: sessionReducer });
+  readonly store: Store<SessionState> = configureStore({
+    reducer: sessionReducer,
+    middleware: () => new Tuple(),
+    devTools: false,
+  });
   /** Set in the `ready` phase. */
   account: Account | null = null;
   private readonly device: Device;
