@@ -45,7 +45,9 @@ const targets: Target[] = [
 
 async function buildIfChanged(target: Target): Promise<void> {
   const stamp = path.join(root, 'dist', `${target.name}.sha256`);
-  const current = fingerprint([...commonSources, ...target.sources]);
+  // Expo writes these settings into the bundle.
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const current = fingerprint([...commonSources, ...target.sources]) + settings.sort().join();
   const isBuilt = existsSync(target.output) && existsSync(stamp);
   if (isBuilt && readFileSync(stamp, 'utf8') === current) return;
 
