@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { toneColor, type TextTone } from './AppText';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -7,6 +7,11 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 type Props = { name: IconName; size?: number; tone?: TextTone; color?: string };
 
 /** Always decoration: the text or control beside it carries the meaning. */
-export function Icon({ name, size = 20, tone = 'muted', color }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'muted',
+  color,
+}: Props): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={color ?? toneColor(tone)} />;
-}
+});

@@ -23,6 +23,8 @@ type Props<Item> = {
   ref?: Ref<FlashListRef<Item>>;
 };
 
+/** As on a phone. A browser's default is twice this, and each search would redraw those rows too. */
+const DRAW_DISTANCE = 250;
 const CONTENT = { paddingHorizontal: sizes.gutter, paddingBottom: ADD_BUTTON_ROOM };
 // FlashList would otherwise hold on to the first row and hide rows that a filter puts above it.
 const NO_ANCHOR = { disabled: true };
@@ -48,6 +50,7 @@ export function LongList<Item>({
       // public/index.html finds the list by this.
       testID="long-list"
       data={items}
+      drawDistance={DRAW_DISTANCE}
       getItemType={kindOf}
       initialScrollIndex={startAt}
       keyExtractor={keyOf}
