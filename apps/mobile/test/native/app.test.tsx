@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from './support/renderApp';
 
-test('the app starts', async () => {
+test('a build with no server address starts by asking for one', async () => {
   renderApp();
-  expect(await screen.findAllByText(/^(Sign in|Today)$/)).not.toHaveLength(0);
+  expect(await screen.findByLabelText('Server address')).toBeOnTheScreen();
 });
