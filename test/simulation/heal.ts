@@ -70,7 +70,10 @@ export async function heal(world: World) {
     const borrowers = [...handset.users].filter((person) => person !== handset.owner);
     for (const person of [...borrowers, handset.owner]) {
       await bringToRest(world, handset, person);
-      for (const { session } of handset.apps) void session.account?.notes.commit();
+      for (const { session, device } of handset.apps) {
+        void session.account?.notes.commit();
+        device.wake();
+      }
       await carryAll(world);
       await bringToRest(world, handset, person);
       // One Retry settles whatever was set aside, or refused, and had arrived all the same.

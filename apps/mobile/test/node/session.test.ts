@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { GUESS_LIMITS } from '../../../server/src/auth/guess-limits';
 import { DAY_MS, serverForFile } from '../../../server/test/harness';
 import { answering, faults, workOn } from './support';
 import { repAtWork, titlesOf } from './support/scene';
@@ -132,7 +133,9 @@ test('a deactivated member is returned to Sign-in, and their work arrives on rea
   await phone.settle();
   expect(app.session.store.getState().notice).toMatch(/deactivated/);
   expect([app.phase, phone.disk.keys('/cache/')]).toEqual(['signed_out', []]);
-  await expect(app.signIn(rep)).rejects.toThrow(/deactivated/);
+  for (let tries = 0; tries <= GUESS_LIMITS.accountFromAddress; tries++) {
+    await expect(app.signIn(rep)).rejects.toThrow(/deactivated/);
+  }
 
   await manager.patch(`/members/${rep.id}`, { active: true });
   await app.signIn(rep);

@@ -94,7 +94,9 @@ export async function setUpGuessLimits(app: FastifyInstance): Promise<GuessLimit
         await successes.add(request);
         return result;
       } catch (error) {
-        if (error instanceof Refusal) await Promise.all(all.map(({ add }) => add(request)));
+        // A deactivated member gave the right password, and must get in once reactivated.
+        const wrong = error instanceof Refusal && error.body.code !== 'member_deactivated';
+        if (wrong) await Promise.all(all.map(({ add }) => add(request)));
         throw error;
       }
     });
