@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
 /** Signs in through the form, and waits until it has gone. */
-export async function signIn(page: Page, account: { email: string; password: string }) {
-  await page.goto('/');
+export async function signIn(page: Page, account: { email: string; password: string }, url = '/') {
+  await page.goto(url);
   await page.getByLabel('Email', { exact: true }).fill(account.email);
   const password = page.getByLabel('Password', { exact: true });
   await password.fill(account.password);

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { getConfig } from 'expo/config';
+import { getConfig } from 'expo/config/index.js';
 import sharp from 'sharp';
 import { generateSW } from 'workbox-build';
 import { mobileDir } from './run';
