@@ -1,12 +1,12 @@
 import {
+  byIssueUrgency,
+  byTaskUrgency,
   inTimeOrder,
   isOpenIssue,
   isScheduledIn,
   localSpan,
-  PRIORITIES,
   type Day,
   type Issue,
-  type Priority,
   type Task,
   type Visit,
 } from '@crm/domain';
@@ -14,9 +14,6 @@ import { useMemo } from 'react';
 import { useMe, useRecordsWhere, useToday } from '@/store';
 
 export type Agenda = { today: Day; visits: Visit[]; tasks: Task[]; issues: Issue[] };
-
-const urgentFirst = (a: { priority: Priority }, b: { priority: Priority }): number =>
-  PRIORITIES.indexOf(b.priority) - PRIORITIES.indexOf(a.priority);
 
 /** Today's visits (a manager holds the whole team's), and the member's own tasks and issues. */
 export function useAgenda(): Agenda {
@@ -36,10 +33,8 @@ export function useAgenda(): Agenda {
     () => ({
       today,
       visits: inTimeOrder(visits),
-      tasks: [...tasks].sort((a, b) => a.dueDate.localeCompare(b.dueDate) || urgentFirst(a, b)),
-      issues: [...issues].sort(
-        (a, b) => urgentFirst(a, b) || a.createdAt.localeCompare(b.createdAt),
-      ),
+      tasks: [...tasks].sort(byTaskUrgency),
+      issues: [...issues].sort(byIssueUrgency),
     }),
     [today, visits, tasks, issues],
   );
