@@ -17,13 +17,13 @@ const offer = (title: string, from: number, to: number, target = 'all') => ({
 test('check 11: a mechanical campaign shows on mechanical shops only, and Share logs a send', async ({
   page,
   context,
-  dealership: { manager, rep, addCustomer },
+  dealership: { manager, rep, createCustomer },
   openDevice,
 }) => {
   const campaign = await manager.post('/campaigns', offer('Brake month', -1, 1, 'mechanical'));
   await manager.post('/campaigns', offer('Next spring', 5, 9));
-  const bodyShop = await addCustomer();
-  const garage = await addCustomer({ name: 'Summit Garage', type: 'mechanical' });
+  const bodyShop = await createCustomer();
+  const garage = await createCustomer({ name: 'Summit Garage', type: 'mechanical' });
   const addContact = (fields: object) =>
     manager.post('/contacts', { customerId: garage.id, ...fields });
   await addContact({ name: 'Ana Rossi', email: 'ana@example.com' });

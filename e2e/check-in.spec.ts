@@ -6,7 +6,7 @@ const daysAgo = (days: number) => new Date(Date.now() - days * 86_400_000).toISO
 const openFromToday = (page: Page, shop: string) => tap(page, new RegExp(`${shop}.*Planned`));
 
 async function plannedVisit(dealership: Dealership, fields: object = {}) {
-  const customer = await dealership.addCustomer(fields);
+  const customer = await dealership.createCustomer(fields);
   return { customer, visit: await dealership.addVisit(customer) };
 }
 
@@ -243,7 +243,7 @@ test('“Check in now” closes the visit left open and carries on; “Reschedul
 }) => {
   const { rep } = dealership;
   const { visit: leftOpen } = await plannedVisit(dealership);
-  const other = await dealership.addCustomer({ name: 'Canal Motors' });
+  const other = await dealership.createCustomer({ name: 'Canal Motors' });
   await startVisit(rep, leftOpen);
   await standAt(page, 20);
   await signIn(page, rep);

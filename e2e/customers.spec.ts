@@ -59,12 +59,12 @@ test('check 3: a rep sees the customer assigned to them, and a second rep does n
 
 test('a manager searches, filters and reassigns several customers with their work', async ({
   page,
-  dealership: { manager, addMember, addCustomer, addVisit },
+  dealership: { manager, addMember, createCustomer, addVisit },
 }) => {
   const casey = await addMember('Casey Lund');
-  const munoz = await addCustomer({ name: 'Muñoz Auto Body', phone: '(773) 555-9000' });
-  const elm = await addCustomer({ name: 'Elm Street Garage', type: 'mechanical' });
-  await addCustomer({ name: 'Northside Tire', type: 'mechanical', assignedRepId: null });
+  const munoz = await createCustomer({ name: 'Muñoz Auto Body', phone: '(773) 555-9000' });
+  const elm = await createCustomer({ name: 'Elm Street Garage', type: 'mechanical' });
+  await createCustomer({ name: 'Northside Tire', type: 'mechanical', assignedRepId: null });
   await manager.post('/contacts', { customerId: elm.id, name: 'Zoë Park', phone: '555-0100' });
   const planned = await addVisit(munoz);
   const made = `/visits/${(await addVisit(elm, { repId: manager.id })).id}`;
@@ -105,9 +105,9 @@ test('a manager searches, filters and reassigns several customers with their wor
 
 test('a long list keeps its place, and draws no more rows, under another screen', async ({
   page,
-  dealership: { rep, addCustomer },
+  dealership: { rep, createCustomer },
 }) => {
-  for (let no = 100; no < 180; no++) await addCustomer({ name: `Shop ${no}` });
+  for (let no = 100; no < 180; no++) await createCustomer({ name: `Shop ${no}` });
   await openCustomers(page, rep);
   await button(page, /Shop 100/).hover();
   await page.mouse.wheel(0, 2000);
@@ -123,10 +123,10 @@ test('a long list keeps its place, and draws no more rows, under another screen'
 test('a rep edits a customer and its contacts, offline too', async ({
   page,
   context,
-  dealership: { rep, addCustomer },
+  dealership: { rep, createCustomer },
 }) => {
-  const { id } = await addCustomer();
-  await addCustomer({ name: 'Elm Street Garage', accountNo: 'AB-7' });
+  const { id } = await createCustomer();
+  await createCustomer({ name: 'Elm Street Garage', accountNo: 'AB-7' });
   await openCustomers(page, rep);
   await button(page, /Harbor Collision/).click();
   await expect(button(page, 'Check in now')).toBeVisible();
@@ -167,10 +167,10 @@ test('a rep edits a customer and its contacts, offline too', async ({
 
 test('a manager archives and restores a customer with history, and deletes one without', async ({
   page,
-  dealership: { manager, addCustomer, addVisit },
+  dealership: { manager, createCustomer, addVisit },
 }) => {
-  await addVisit(await addCustomer(), { scheduledAt: '2020-03-03T15:00:00Z' });
-  await addCustomer({ name: 'Elm Street Garage' });
+  await addVisit(await createCustomer(), { scheduledAt: '2020-03-03T15:00:00Z' });
+  await createCustomer({ name: 'Elm Street Garage' });
   await openCustomers(page, manager);
 
   await button(page, /Harbor Collision/).click();

@@ -35,8 +35,12 @@ test('check 8: a sales import reports 3 imported and 1 rejected, and Insights up
   page,
   dealership,
 }) => {
-  await dealership.addCustomer({ accountNo: 'A1', name: 'Harbor Collision' });
-  await dealership.addCustomer({ accountNo: 'A2', name: 'Kiln Way Motors', assignedRepId: null });
+  await dealership.createCustomer({ accountNo: 'A1', name: 'Harbor Collision' });
+  await dealership.createCustomer({
+    accountNo: 'A2',
+    name: 'Kiln Way Motors',
+    assignedRepId: null,
+  });
   await signIn(page, dealership.manager);
   await openTab(page, 'Insights');
   await expect(page.getByText('No sales data yet — import to begin')).toBeVisible();
@@ -80,7 +84,7 @@ test('check 9: growth shows "—" for a customer with no sales last year', async
   page,
   dealership,
 }) => {
-  const shop = await dealership.addCustomer();
+  const shop = await dealership.createCustomer();
   await importSales(dealership.manager, `${shop.accountNo},${THIS_MONTH},1000`);
   await signIn(page, dealership.rep);
   await openTab(page, 'Insights');
@@ -100,7 +104,7 @@ test('a rep’s figures refresh when shown again, and stay readable offline', as
   dealership,
 }) => {
   const { manager, rep } = dealership;
-  const shop = await dealership.addCustomer();
+  const shop = await dealership.createCustomer();
   const sales = page.getByTestId('figure-Sales');
   await signIn(page, rep);
   await openTab(page, 'Insights');

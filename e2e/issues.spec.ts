@@ -57,7 +57,7 @@ test('check 7: an issue with photos reaches its assignee, is resolved and reopen
   openDevice,
 }) => {
   const { rep, manager } = dealership;
-  await dealership.addCustomer();
+  await dealership.createCustomer();
   await signIn(page, rep);
   await page.goto('/issues');
   await expect(page.getByText('No issues yet')).toBeVisible();
@@ -103,7 +103,7 @@ test('check 7: an issue with photos reaches its assignee, is resolved and reopen
 
 test('issues are filtered, commented on, reassigned and closed', async ({ page, dealership }) => {
   const { rep, manager } = dealership;
-  const customerId = (await dealership.addCustomer()).id;
+  const customerId = (await dealership.createCustomer()).id;
   const log = (description: string, fields: object) =>
     rep.post('/issues', { customerId, category: 'pricing', description, ...fields });
   const urgent = await log('Billed twice', { priority: 'high', photoIds: [randomUUID()] });
@@ -151,7 +151,7 @@ test('photos are upright, within 1600 px and 1 MB, never enlarged, without EXIF,
   server,
 }) => {
   const { rep } = dealership;
-  const customer = await dealership.addCustomer();
+  const customer = await dealership.createCustomer();
   const noise = { raw: { width: 1600, height: 1600, channels: 3 } } as const;
   const originals = await Promise.all([
     canvas(4000, 3000)
@@ -208,7 +208,7 @@ test('photos survive a reload in a draft, and while queued offline', async ({
   server,
 }) => {
   const { rep } = dealership;
-  const customer = await dealership.addCustomer();
+  const customer = await dealership.createCustomer();
   await signIn(page, rep);
   await page.goto(`/issues/new?customerId=${customer.id}`);
   await expect(button(page, 'Customer: Harbor Collision')).toBeVisible();
@@ -250,7 +250,7 @@ test('a photo that has gone missing does not hold back its issue', async ({
   dealership,
 }) => {
   const { rep } = dealership;
-  const customer = await dealership.addCustomer();
+  const customer = await dealership.createCustomer();
   await signIn(page, rep);
   await page.goto(`/issues/new?customerId=${customer.id}`);
   await expect(button(page, 'Customer: Harbor Collision')).toBeVisible();

@@ -40,9 +40,9 @@ async function addTaskFromToday(page: Page, title: string) {
 test('check 10: notes and a task made offline show “unsynced”, outlast a reload, and sync', async ({
   page,
   context,
-  dealership: { rep, addCustomer, addVisit },
+  dealership: { rep, createCustomer, addVisit },
 }) => {
-  const visit = await startVisit(rep, await addVisit(await addCustomer()));
+  const visit = await startVisit(rep, await addVisit(await createCustomer()));
   await signIn(page, rep);
   await installed(page);
   await tap(page, /visit in progress at/);
@@ -76,9 +76,9 @@ test('check 10: notes and a task made offline show “unsynced”, outlast a rel
 test('the app starts cold on Today with no network and an expired token', async ({
   page,
   context,
-  dealership: { rep, addCustomer, addVisit },
+  dealership: { rep, createCustomer, addVisit },
 }) => {
-  await addVisit(await addCustomer());
+  await addVisit(await createCustomer());
   await signIn(page, rep);
   await upToDate(page);
   await installed(page);
@@ -101,9 +101,9 @@ test('the app starts cold on Today with no network and an expired token', async 
 test('refused work waits in Not sent, where it can be copied, retried and discarded', async ({
   page,
   context,
-  dealership: { rep, manager, addCustomer },
+  dealership: { rep, manager, createCustomer },
 }) => {
-  const customer = await addCustomer();
+  const customer = await createCustomer();
   const assignTo = (assignedRepId: string | null) =>
     manager.patch(`/customers/${customer.id}`, { assignedRepId });
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);

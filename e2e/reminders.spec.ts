@@ -30,7 +30,7 @@ test('check 4: a visit at 10:00 is announced at 9:30, and a due task at 8:00', a
   dealership,
 }) => {
   const { rep } = dealership;
-  const customer = await dealership.addCustomer();
+  const customer = await dealership.createCustomer();
   const visit = await dealership.addVisit(customer, { scheduledAt: at('10:00') });
   const cancelled = await dealership.addVisit(customer, { scheduledAt: at('09:00') });
   await rep.patch(`/visits/${cancelled.id}`, { status: 'cancelled' });
@@ -62,7 +62,7 @@ test('a reminder that is switched off stays off, and leaves the others on', asyn
   dealership,
 }) => {
   const { rep } = dealership;
-  await dealership.addVisit(await dealership.addCustomer(), { scheduledAt: at('08:20') });
+  await dealership.addVisit(await dealership.createCustomer(), { scheduledAt: at('08:20') });
   await rep.post('/tasks', { title: 'Send the rotor quote', dueDate: DAY });
   const notified = await systemNotifications(page);
   await page.clock.install({ time: at('07:00') });

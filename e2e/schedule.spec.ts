@@ -16,9 +16,9 @@ test.beforeEach(({ page }) => page.clock.install({ time: WEDNESDAY_MORNING }));
 
 test('check 4: a visit scheduled for today at 10:00 appears on Today and in Schedule', async ({
   page,
-  dealership: { rep, addCustomer },
+  dealership: { rep, createCustomer },
 }) => {
-  await addCustomer();
+  await createCustomer();
   await signIn(page, rep);
   await tab(page, 'Schedule').click();
   await button(page, 'Schedule a visit').click();
@@ -58,9 +58,11 @@ test('check 4: a visit scheduled for today at 10:00 appears on Today and in Sche
 
 test('a visit moves by drag, by "Move to…" and by its form, keeping its local time', async ({
   page,
-  dealership: { rep, addCustomer, addVisit },
+  dealership: { rep, createCustomer, addVisit },
 }) => {
-  const { id } = await addVisit(await addCustomer(), { scheduledAt: '2099-03-04T10:00:00-06:00' });
+  const { id } = await addVisit(await createCustomer(), {
+    scheduledAt: '2099-03-04T10:00:00-06:00',
+  });
   const expectAt = (time: string) =>
     expect
       .poll(async () => (await rep.get(`/visits/${id}`)).scheduledAt)
@@ -101,11 +103,11 @@ test('a visit moves by drag, by "Move to…" and by its form, keeping its local 
 
 test('a manager plans for a rep, filters by rep and looks back past the phone’s window', async ({
   page,
-  dealership: { manager, addMember, addCustomer, addVisit },
+  dealership: { manager, addMember, createCustomer, addVisit },
 }) => {
   const casey = await addMember('Casey Lund');
-  const harbor = await addCustomer();
-  await addCustomer({ name: 'Elm Street Garage', assignedRepId: casey.id });
+  const harbor = await createCustomer();
+  await createCustomer({ name: 'Elm Street Garage', assignedRepId: casey.id });
   await addVisit(harbor, { scheduledAt: '2099-03-05T10:00:00-06:00' });
   await addVisit(harbor, { scheduledAt: '2020-03-03T09:00:00-06:00' });
   await signIn(page, manager);

@@ -5,7 +5,7 @@ const dayFromNow = (days: number) =>
 
 test('a task is added, changed, ticked off, reopened and deleted', async ({ page, dealership }) => {
   const { rep, manager } = dealership;
-  const customer = await dealership.addCustomer();
+  const customer = await dealership.createCustomer();
   await manager.post('/tasks', { title: 'Not the rep’s', dueDate: dayFromNow(1) });
   const stored = async () => (await rep.get('/tasks')).items;
   await signIn(page, rep);

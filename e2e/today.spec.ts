@@ -7,10 +7,10 @@ const visitCards = (page: Page) => page.getByRole('button', { name: /^\d+:\d\d [
 
 test('Today lists the day in order, and rolls over at local midnight', async ({
   page,
-  dealership: { manager, rep, addCustomer, addVisit },
+  dealership: { manager, rep, createCustomer, addVisit },
 }) => {
-  const harbor = await addCustomer();
-  const elm = await addCustomer({ name: 'Elm Street Garage', type: 'mechanical' });
+  const harbor = await createCustomer();
+  const elm = await createCustomer({ name: 'Elm Street Garage', type: 'mechanical' });
   await addVisit(harbor, { scheduledAt: '2099-06-10T22:30:00-05:00' });
   await addVisit(elm, { scheduledAt: '2099-06-10T09:00:00-05:00' });
   await addVisit(harbor, { scheduledAt: '2099-06-11T00:00:00-05:00' });
@@ -47,9 +47,9 @@ test('Today lists the day in order, and rolls over at local midnight', async ({
 
 test('a manager’s Today shows the team’s visits with each rep’s name', async ({
   page,
-  dealership: { manager, addCustomer, addVisit },
+  dealership: { manager, createCustomer, addVisit },
 }) => {
-  await addVisit(await addCustomer(), { scheduledAt: '2099-06-10T09:00:00-05:00' });
+  await addVisit(await createCustomer(), { scheduledAt: '2099-06-10T09:00:00-05:00' });
   await page.clock.install({ time: '2099-06-10T08:00:00-05:00' });
   await signIn(page, manager);
   await expect(visitCards(page)).toHaveText([/Harbor Collision.*Riley Stone/]);

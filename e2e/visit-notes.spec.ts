@@ -11,7 +11,7 @@ import {
 } from './support/visits';
 
 async function openEditor(page: Page, dealership: Dealership, notes = '') {
-  const customer = await dealership.addCustomer();
+  const customer = await dealership.createCustomer();
   const visit = await startVisit(dealership.rep, await dealership.addVisit(customer), { notes });
   await signIn(page, dealership.rep);
   await tap(page, /visit in progress at/);
@@ -153,7 +153,7 @@ test('the line admits a full disk, and the editor outlives its visit being given
   dealership,
 }) => {
   const { rep, manager } = dealership;
-  const customer = await dealership.addCustomer();
+  const customer = await dealership.createCustomer();
   const visit = await dealership.addVisit(customer, { notes: 'Bring samples.' });
   await signIn(page, rep);
   await tap(page, /Harbor Collision.*Planned/);
@@ -189,7 +189,7 @@ test('a customer’s whole note history can be searched, and its last notes offl
   context,
   dealership,
 }) => {
-  const customer = await dealership.addCustomer();
+  const customer = await dealership.createCustomer();
   const long = `${'Nothing of note. '.repeat(60)}José wants ceramic pads.`;
   for (const [index, notes] of ['Rotors', 'Filters', 'Belts', 'Metal pads', long].entries()) {
     const scheduledAt = new Date(Date.now() - (40 + index) * 86_400_000).toISOString();

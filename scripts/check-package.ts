@@ -33,8 +33,8 @@ async function checkWebApp(url: string): Promise<void> {
 }
 
 async function completeVisit(url: string): Promise<void> {
-  const { rep, addCustomer, addVisit } = await createDealership(url);
-  const visit = `/visits/${(await addVisit(await addCustomer())).id}`;
+  const { rep, createCustomer, addVisit } = await createDealership(url);
+  const visit = `/visits/${(await addVisit(await createCustomer())).id}`;
   await rep.patch(visit, { status: 'in_progress' });
   await rep.patch(visit, { notes: 'Wants a price on bumpers' });
   await rep.patch(visit, { status: 'completed', outcome: 'productive' });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 export const PASSWORD = 'brake pads and rotors';
 
-/** Where `addCustomer` puts a shop. */
+/** Where `createCustomer` puts a shop. */
 export const SHOP_POSITION = { latitude: 41.8781, longitude: -87.6298 };
 
 /** A position this many metres north of the shop, for `context.setGeolocation`. */
@@ -70,7 +70,7 @@ export async function createDealership(serverUrl: string) {
   let accountNo = 1000;
 
   /** A collision shop at SHOP_POSITION, assigned to `rep`. */
-  function addCustomer(fields: object = {}) {
+  function createCustomer(fields: object = {}) {
     return manager.post('/customers', {
       name: 'Harbor Collision',
       type: 'collision',
@@ -96,7 +96,7 @@ export async function createDealership(serverUrl: string) {
     });
   }
 
-  return { manager, rep, addMember, addCustomer, addVisit };
+  return { manager, rep, addMember, createCustomer, addVisit };
 }
 
 export type Dealership = Awaited<ReturnType<typeof createDealership>>;

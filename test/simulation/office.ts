@@ -86,7 +86,7 @@ export async function openOffice(backend: Backend, random: Random, now: number) 
     const customerId = random.uuid();
     const shop = { name, type: 'collision', accountNo: name, assignedRepId: rep.id };
     calls.push(
-      callFor(commands.addCustomer, customerId, shop),
+      callFor(commands.createCustomer, customerId, shop),
       callFor(commands.addContact, random.uuid(), { customerId, name: 'Lee', phone: '555-0142' }),
       callFor(commands.scheduleVisit, random.uuid(), { customerId, scheduledAt }),
       callFor(commands.scheduleVisit, random.uuid(), { customerId, scheduledAt }),

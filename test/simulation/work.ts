@@ -131,7 +131,7 @@ const work = (rep: number, manager: number, act: Work['act']): Work => ({
 export const WORK: Record<string, Work> = {
   'add customer': work(2, 1, (turn) => {
     const accountNo = `N-${turn.number}`;
-    turn.create(commands.addCustomer, { name: turn.text, type: 'collision', accountNo });
+    turn.create(commands.createCustomer, { name: turn.text, type: 'collision', accountNo });
   }),
   'edit customer': work(2, 1, (turn) =>
     turn.with('customers', any, (shop) =>

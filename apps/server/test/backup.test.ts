@@ -40,7 +40,7 @@ const markAsNewer = (db: Db) =>
 
 test('a round trip keeps every row, photo and sign-in, and has phones download afresh', async () => {
   const { server, world, file } = await served();
-  for (let count = 0; count < 120; count++) await world.addCustomer();
+  for (let count = 0; count < 120; count++) await world.createCustomer();
   const { cursor } = await world.rep.get('/sync');
   await backUp(server.place, file);
 
@@ -59,9 +59,9 @@ test('a backup made amid writes is of one moment', async () => {
   const { server, world, file } = await served();
   let isDone = false;
   const writing = (async () => {
-    while (!isDone) await world.addVisit(await world.addCustomer());
+    while (!isDone) await world.addVisit(await world.createCustomer());
   })();
-  await world.addCustomer();
+  await world.createCustomer();
   await backUp(server.place, file).finally(() => (isDone = true));
   await writing;
 
@@ -87,7 +87,7 @@ test('neither a backup nor a restore overwrites unasked', async () => {
   const { server, world, file } = await served();
   await backUp(server.place, file);
   const backedUp = await dataOf(server.db);
-  await world.addCustomer();
+  await world.createCustomer();
   const later = await contentsOf(server.db);
 
   await expect(backUp(server.place, file)).rejects.toThrow('--force');

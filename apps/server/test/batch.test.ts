@@ -42,7 +42,7 @@ describe('an Idempotency-Key', () => {
   });
 
   test('lets one of several racing duplicates take effect', async () => {
-    const visit = await team.addVisit(await team.addCustomer());
+    const visit = await team.addVisit(await team.createCustomer());
     const race = (send: () => Promise<unknown>) => Promise.all(Array.from({ length: 6 }, send));
     const tasks = await race(() => team.rep.post('/tasks', newTask(), 'task'));
     const checkIns = await race(() =>
@@ -68,7 +68,7 @@ describe('an Idempotency-Key', () => {
   });
 
   test('is not used up by a refusal', async () => {
-    const customer = await team.addCustomer({ assignedRepId: null });
+    const customer = await team.createCustomer({ assignedRepId: null });
     const contact = { customerId: customer.id, name: 'Lee', phone: '555-0142' };
     expect(await team.rep.refusal('POST', '/contacts', contact, 'k')).toBe('404 not_found');
     await team.manager.patch(`/customers/${customer.id}`, { assignedRepId: team.rep.id });
@@ -76,7 +76,7 @@ describe('an Idempotency-Key', () => {
   });
 
   test('shows on a repeat only what the caller may still see', async () => {
-    const path = `/customers/${(await team.addCustomer()).id}`;
+    const path = `/customers/${(await team.createCustomer()).id}`;
     const { id } = await team.rep.patch(path, { phone: '555-0001' }, 'k');
     await team.manager.patch(path, { phone: '555-0002' });
     expect((await team.rep.patch(path, { phone: '555-0001' }, 'k')).phone).toBe('555-0002');

@@ -74,8 +74,8 @@ test('reset-password and backup work beside a running server', async () => {
 
 test('the log is JSON without tokens, passwords, notes, positions or search text', async () => {
   const server = await serverProcess({ ...(await freshSettings()), LOG_LEVEL: 'info' });
-  const { rep, addCustomer, addVisit } = await createTeam(server);
-  const visit = `/visits/${(await addVisit(await addCustomer())).id}`;
+  const { rep, createCustomer, addVisit } = await createTeam(server);
+  const visit = `/visits/${(await addVisit(await createCustomer())).id}`;
   await rep.patch(visit, { status: 'in_progress', checkInLat: SHOP.lat, checkInLng: SHOP.lng });
   await rep.patch(visit, { notes: 'Zanzibar' });
   await rep.send('PATCH', visit, { notes: ['Zanzibar'] });

@@ -66,7 +66,7 @@ describe('the made-up dealership', () => {
     const now = new Date().toISOString();
 
     for (const customer of records.customers) {
-      parse(commands.addCustomer.schema, customer);
+      parse(commands.createCustomer.schema, customer);
       const ends = records.visits.filter((visit) => visit.customerId === customer.id);
       const last = ends.flatMap((visit) => visit.checkOutAt ?? []).sort();
       expect(customer.lastVisitAt).toBe(last.at(-1) ?? null);

@@ -10,7 +10,7 @@ let customer: any;
 
 beforeEach(async () => {
   team = await createTeam(server);
-  customer = await team.addCustomer();
+  customer = await team.createCustomer();
 });
 
 const picture = (format: 'jpeg' | 'png' | 'webp' | 'gif' = 'jpeg', width = 40) =>

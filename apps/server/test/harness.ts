@@ -11,7 +11,7 @@ export const PASSWORD = 'brake pads and rotors';
 export const ON_POSTGRES = Boolean(process.env.TEST_DATABASE_URL);
 export const DAY_MS = 86_400_000;
 
-/** Where `addCustomer` puts a shop. */
+/** Where `createCustomer` puts a shop. */
 export const SHOP = { lat: 41.8781, lng: -87.6298 };
 
 async function administer(statement: string) {
@@ -121,7 +121,7 @@ export async function createTeam(server: { url: string }, settings: object = {})
     otherRep,
     addMember,
     /** A collision shop at SHOP, assigned to `rep`. */
-    addCustomer: (fields: object = {}) =>
+    createCustomer: (fields: object = {}) =>
       manager.post('/customers', {
         name: 'Harbor Collision',
         type: 'collision',

@@ -43,7 +43,7 @@ test('adds customers, with their rep and contact, from a spreadsheet’s file', 
 });
 
 test('updates by account number, and a blank cell erases nothing', async () => {
-  const shop = await team.addCustomer({ accountNo: 'KB-8', address: '3 Kiln Way' });
+  const shop = await team.createCustomer({ accountNo: 'KB-8', address: '3 Kiln Way' });
   const contact = await team.addContact(shop, { name: 'Lee Park' });
   const result = await send(
     csv(

@@ -11,7 +11,7 @@ const accountNos = new Map<string, string>();
 beforeAll(async () => {
   team = await createTeam(server);
   for (const accountNo of ['0450', '450', 'KÖ-8', '007']) {
-    accountNos.set((await team.addCustomer({ accountNo })).id, accountNo);
+    accountNos.set((await team.createCustomer({ accountNo })).id, accountNo);
   }
 });
 

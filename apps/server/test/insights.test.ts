@@ -36,7 +36,7 @@ async function randomDealership(timeZone: string, seed: number) {
   for (let no = 0; no < 20; no++) {
     const holder = holders[no % holders.length];
     const fields = { name: `Shop ${no}`, assignedRepId: holder?.id ?? null };
-    shops.push({ ...(await team.addCustomer(fields)), visitor: holder ?? manager });
+    shops.push({ ...(await team.createCustomer(fields)), visitor: holder ?? manager });
   }
   const shop = fc.integer({ min: 0, max: shops.length - 1 }).map((no) => shops[no]);
 
@@ -152,7 +152,7 @@ test.each([
 
 test('a rep without sales has no figures, whatever colleagues have sold', async () => {
   const team = await createTeam(server);
-  const shop = await team.addCustomer();
+  const shop = await team.createCustomer();
   expect(await team.manager.get('/insights')).toMatchObject({ latestSalesMonth: null });
   await importSales(team.manager, [`${shop.accountNo},2027-02,50`]);
 
@@ -174,7 +174,7 @@ test('a rep without sales has no figures, whatever colleagues have sold', async 
 
 test('a customer has twelve months of sales, and growth only over a positive base', async () => {
   const team = await createTeam(server, { timeZone: 'America/Chicago' });
-  const { id, accountNo } = await team.addCustomer();
+  const { id, accountNo } = await team.createCustomer();
   async function after(...rows: string[]) {
     await importSales(
       team.manager,

@@ -23,8 +23,8 @@ const formStart = (field: string) => `--edge\r\ncontent-disposition: form-data; 
 
 test(`each stated limit is refused by a server with a heap of ${HEAP_MB} MB`, async () => {
   const server = await serverProcess(await freshSettings(), [`--max-old-space-size=${HEAP_MB}`]);
-  const { manager, rep, addCustomer, addVisit } = await createTeam(server);
-  const customer = await addCustomer();
+  const { manager, rep, createCustomer, addVisit } = await createTeam(server);
+  const customer = await createCustomer();
   const visit = `/visits/${(await addVisit(customer)).id}`;
   const cutShort = (path: string, type: string, start: string, bytes: number) =>
     unfinished(`${server.url}/api${path}`, manager.accessToken, type, start, bytes);

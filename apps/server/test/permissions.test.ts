@@ -114,7 +114,7 @@ describe.each(named(forMembers))('%s', (name, route) => {
   // Without this, a refusal above could be down to a malformed call.
   test('serves the same call to whoever may make it', async () => {
     const world = route.method === 'GET' ? home : await createWorld(server);
-    if (name === 'DELETE /customers/:id') world.records.customers = await world.addCustomer();
+    if (name === 'DELETE /customers/:id') world.records.customers = await world.createCustomer();
     const { method, path, body } = world.callTo(route);
     const caller = path.startsWith('/alerts') ? world.rep : world.manager;
     const reply = await caller.send(method, path, body);

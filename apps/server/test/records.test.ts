@@ -7,7 +7,7 @@ let customer: any;
 
 beforeEach(async () => {
   team = await createTeam(server);
-  customer = await team.addCustomer({ accountNo: 'Ab-012' });
+  customer = await team.createCustomer({ accountNo: 'Ab-012' });
 });
 
 describe('customers', () => {

@@ -71,7 +71,7 @@ describe('every error has a code and a message', () => {
 
 describe('the database', () => {
   test('keeps records, sign-ins, keys and cursors across a restart', async () => {
-    const path = `/visits/${(await team.addVisit(await team.addCustomer())).id}`;
+    const path = `/visits/${(await team.addVisit(await team.createCustomer())).id}`;
     const checkIn = () => team.rep.patch(path, { status: 'in_progress', notes: 'Kept' }, 'k');
     const visit = await checkIn();
     const { cursor } = await team.rep.get('/sync');
@@ -82,9 +82,11 @@ describe('the database', () => {
   });
 
   test('itself refuses what the rules do, in words that become a conflict', async () => {
-    const customer = await team.addCustomer();
+    const customer = await team.createCustomer();
     const visit = await team.addVisit(customer, { repId: team.manager.id });
-    await team.addVisit(await team.addCustomer({ accountNo: 'taken' }), { repId: team.manager.id });
+    await team.addVisit(await team.createCustomer({ accountNo: 'taken' }), {
+      repId: team.manager.id,
+    });
     const codes = [];
     for (const breach of [
       sql`update customers set "accountKey" = 'taken' where id = ${customer.id}`,

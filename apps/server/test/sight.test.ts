@@ -16,7 +16,7 @@ beforeAll(async () => {
   [team, rival] = await Promise.all([createTeam(server), createTeam(server)]);
   const campaign = await team.addCampaign();
   for (const owner of [team.otherRep, team.manager, team.rep]) {
-    customer = await team.addCustomer({ assignedRepId: owner.id });
+    customer = await team.createCustomer({ assignedRepId: owner.id });
     const contact = await team.addContact(customer);
     await team.addVisit(customer, { notes: `By ${owner.displayName}` });
     await team.manager.delete(
@@ -96,7 +96,7 @@ test('ids inside a body reach no further than ids in a path', async () => {
 
 test('an id or account number in use elsewhere tells another dealership nothing', async () => {
   const { id, accountNo } = customer;
-  expect((await rival.addCustomer({ id, accountNo, name: 'Twin' })).id).toBe(id);
+  expect((await rival.createCustomer({ id, accountNo, name: 'Twin' })).id).toBe(id);
   expect((await team.manager.get(`/customers/${id}`)).name).toBe(customer.name);
 });
 

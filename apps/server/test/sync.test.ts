@@ -21,7 +21,7 @@ let team: Team;
 beforeEach(async () => void (team = await createTeam(server)));
 
 async function shopWithEverything() {
-  const customer = await team.addCustomer();
+  const customer = await team.createCustomer();
   const contact = await team.addContact(customer);
   const visit = await team.addVisit(customer, { notes: 'Ask about the bumper' });
   const issue = await team.addIssue(customer);
@@ -67,7 +67,7 @@ describe('a fresh download', () => {
 
   test('leaves old history on the server', async () => {
     const { rep, manager } = team;
-    const customer = await team.addCustomer();
+    const customer = await team.createCustomer();
     const longAgo = daysFromNow(-20);
     await team.addVisit(customer, { scheduledAt: longAgo });
     const recent = await team.addVisit(customer, { scheduledAt: daysFromNow(-13) });
@@ -92,7 +92,7 @@ describe('a fresh download', () => {
   });
 
   test('misses nothing that is changed between its pages', async () => {
-    const customers = await Promise.all([1, 2, 3, 4, 5].map(() => team.addCustomer()));
+    const customers = await Promise.all([1, 2, 3, 4, 5].map(() => team.createCustomer()));
     const phone = replicaOf(team.rep, 2);
     const resets = [];
     for (let turn = 0, more = true; more; turn++) {
@@ -151,7 +151,7 @@ describe('a later pull', () => {
   });
 
   test('removes a deleted customer with its contacts', async () => {
-    const customer = await team.addCustomer();
+    const customer = await team.createCustomer();
     await team.addContact(customer);
     await team.manager.delete(`/visits/${(await team.addVisit(customer)).id}`);
     const phone = await downloaded(team.rep);
@@ -169,7 +169,7 @@ describe('a later pull', () => {
   });
 
   test('keeps each customer’s last three notes current, whoever wrote them', async () => {
-    const customer = await team.addCustomer();
+    const customer = await team.createCustomer();
     const phone = await downloaded(team.rep);
     const visits = [];
     for (const [index, notes] of ['first', 'second', 'third', 'fourth', ' \n', ''].entries()) {
@@ -250,7 +250,7 @@ describe('a cursor that no longer holds gives a fresh download', () => {
     (await account.get(`/sync?cursor=${cursor}`)).reset;
 
   test('after a role change', async () => {
-    const customer = await team.addCustomer();
+    const customer = await team.createCustomer();
     const phone = await downloaded(team.otherRep);
     await team.manager.patch(`/members/${team.otherRep.id}`, { role: 'manager' });
     expect((await phone.pullPage()).reset).toBe(true);
@@ -280,7 +280,7 @@ describe('a cursor that no longer holds gives a fresh download', () => {
 
 // SQLite has one connection, so nothing can overtake a transaction there.
 test.runIf(ON_POSTGRES)('a slow transaction is not skipped by a later, faster one', async () => {
-  const [slow, fast] = [await team.addCustomer(), await team.addCustomer()];
+  const [slow, fast] = [await team.createCustomer(), await team.createCustomer()];
   const phone = await downloaded(team.rep);
   let overtaking: Promise<unknown> | undefined;
 

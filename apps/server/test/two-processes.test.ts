@@ -23,7 +23,7 @@ test.runIf(ON_POSTGRES)('two servers started at once let one racer win each race
     via(at, users[at]!).send('POST', '/invites/redeem', { code }),
   );
 
-  const customer = await team.addCustomer();
+  const customer = await team.createCustomer();
   const visits = await each(() => team.addVisit(customer));
   await expectOneWinner('visit_in_progress', (at) =>
     via(at, team.rep).send('PATCH', `/visits/${visits[at].id}`, { status: 'in_progress' }),

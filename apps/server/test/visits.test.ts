@@ -10,7 +10,7 @@ let path: string;
 
 beforeEach(async () => {
   team = await createTeam(server);
-  customer = await team.addCustomer();
+  customer = await team.createCustomer();
   visit = await team.addVisit(customer);
   path = `/visits/${visit.id}`;
 });

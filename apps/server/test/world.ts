@@ -32,7 +32,10 @@ export async function createWorld(server: { url: string }) {
   const { rep, manager } = team;
   const photo = await picture();
   const file = await rep.post('/files', formWith(photo));
-  const customer = await team.addCustomer({ name: `${SECRET} Collision`, accountNo: randomUUID() });
+  const customer = await team.createCustomer({
+    name: `${SECRET} Collision`,
+    accountNo: randomUUID(),
+  });
   const customerId = customer.id;
   const contact = await team.addContact(customer, { name: SECRET });
   const visit = await team.addVisit(customer, { notes: `${SECRET} 🚗 “quoted”\nsecond line` });

@@ -62,7 +62,7 @@ describe.each(Object.entries(backends))('%s', (_name, signIn) => {
       run(command, id, input, effect);
 
     await edit(commands.editMember, app.state.records.me.id, { monthlyTarget: 1500.5 });
-    const customerId = await add(commands.addCustomer, shop);
+    const customerId = await add(commands.createCustomer, shop);
     const contactId = await add(commands.addContact, { customerId, name: 'Lee', phone: '555' });
     await edit(commands.editContact, contactId, { role: 'Foreman' });
 
@@ -99,8 +99,8 @@ describe.each(Object.entries(backends))('%s', (_name, signIn) => {
     await run(commands.deleteCampaign, campaignId);
     await run(commands.deleteContact, contactId);
     await run(
-      commands.deleteCustomer,
-      await add(commands.addCustomer, { ...shop, accountNo: '9' }),
+      commands.removeCustomer,
+      await add(commands.createCustomer, { ...shop, accountNo: '9' }),
     );
 
     // An alert takes a second member, and the stand-in has one.
@@ -110,8 +110,8 @@ describe.each(Object.entries(backends))('%s', (_name, signIn) => {
 
   test('a refusal has its status and code, names the field, and changes nothing', async () => {
     const app = await signIn();
-    const { id } = await send(app, commands.addCustomer, randomUUID(), shop);
-    await expect(send(app, commands.addCustomer, randomUUID(), shop)).rejects.toMatchObject({
+    const { id } = await send(app, commands.createCustomer, randomUUID(), shop);
+    await expect(send(app, commands.createCustomer, randomUUID(), shop)).rejects.toMatchObject({
       status: 409,
       body: { code: 'account_no_taken', fields: { accountNo: expect.any(String) } },
     });
@@ -127,7 +127,7 @@ describe.each(Object.entries(backends))('%s', (_name, signIn) => {
 
   test('a repeated key succeeds and changes nothing', async () => {
     const app = await signIn();
-    const call = { key: randomUUID(), ...callFor(commands.addCustomer, randomUUID(), shop) };
+    const call = { key: randomUUID(), ...callFor(commands.createCustomer, randomUUID(), shop) };
     const reply = await app.account.api.post('/batch', { calls: [call, call] });
     const created = { status: 201, body: { ...shop, version: 1 } };
     expect(reply).toMatchObject({ results: [created, created] });
@@ -136,9 +136,9 @@ describe.each(Object.entries(backends))('%s', (_name, signIn) => {
 
   test('a write that only the backend can refuse lands in Not sent, and the next goes on', async () => {
     const app = await signIn();
-    await send(app, commands.addCustomer, randomUUID(), shop);
+    await send(app, commands.createCustomer, randomUUID(), shop);
     const taskId = randomUUID();
-    void app.account.submit(commands.addCustomer, randomUUID(), shop as never);
+    void app.account.submit(commands.createCustomer, randomUUID(), shop as never);
     void app.account.submit(commands.addTask, taskId, { title: 'Call', dueDate: dayFromNow(2) });
     await app.phone.settle();
     expect(app.notSent).toMatchObject([
@@ -153,7 +153,7 @@ test.each([401, 403] as const)(
   async (status) => {
     const { standIn, app } = await onStandIn();
     standIn.refuseWith = status;
-    await app.account.submit(commands.addCustomer, randomUUID(), shop as never);
+    await app.account.submit(commands.createCustomer, randomUUID(), shop as never);
     await app.phone.settle();
     expect(app.phase).toBe('signed_out');
 

@@ -82,7 +82,7 @@ test('reassignment moves a customer, with its contacts and notes, between phones
 test('a role change leads to a fresh download that spares the queue', async () => {
   const scene = await repAtWork(server);
   const { app, phone, link, work, manager, rep, customer } = scene;
-  const others = await scene.addCustomer({ assignedRepId: scene.otherRep.id });
+  const others = await scene.createCustomer({ assignedRepId: scene.otherRep.id });
   link.disturb('/batch', answering(500), Infinity);
   const taskId = await work.addTask('Call back');
 
@@ -102,7 +102,7 @@ test('a role held only between two pulls leaves nothing of its sight behind', as
   const { app, phone, link, work, manager, rep } = await repAtWork(server);
   await manager.patch(`/members/${rep.id}`, { role: 'manager' });
   link.disturb('/sync', faults.lostRequest);
-  const unassigned = await work.addCustomer('A-77');
+  const unassigned = await work.createCustomer('A-77');
   await phone.settle();
   await manager.patch(`/members/${rep.id}`, { role: 'rep' });
   await app.account.sync.now();

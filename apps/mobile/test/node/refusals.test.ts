@@ -11,8 +11,11 @@ async function withRefusedShop() {
   const scene = await repAtWork(server);
   const { phone, work } = scene;
   phone.goOffline();
-  const holder = await scene.addCustomer({ accountNo: 'A-77', assignedRepId: scene.otherRep.id });
-  const customerId = await work.addCustomer('A-77');
+  const holder = await scene.createCustomer({
+    accountNo: 'A-77',
+    assignedRepId: scene.otherRep.id,
+  });
+  const customerId = await work.createCustomer('A-77');
   const visitId = await work.addVisit(customerId);
   await work.checkIn(visitId);
   await work.typeNotes(visitId, 'Wants a quote on rotors.');

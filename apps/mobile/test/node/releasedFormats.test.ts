@@ -10,7 +10,7 @@ const server = serverForFile();
 test('a phone’s sign-in, queue and drafts from 0.1.0 open whole, and the work arrives', async () => {
   const { ids, storage } = released;
   const { rep, ...team } = await createTeam(server);
-  await team.addVisit(await team.addCustomer({ id: ids.customer }), { id: ids.visit });
+  await team.addVisit(await team.createCustomer({ id: ids.customer }), { id: ids.visit });
   await team.addCampaign({ id: ids.campaign });
 
   const phone = new Phone({ transport: (request) => overHttp({ ...request, origin: server.url }) });

@@ -11,7 +11,7 @@ const batchesOn = (link: Link): any[][] => link.sentTo('/batch').map(({ body }) 
 test('a day without signal survives a restart with an expired token, and then arrives whole', async () => {
   const { app, phone, link, work, rep } = await repAtWork(server);
   phone.goOffline();
-  const customerId = await work.addCustomer('A-77');
+  const customerId = await work.createCustomer('A-77');
   const visitId = await work.addVisit(customerId);
   await work.checkIn(visitId);
   await work.typeNotes(visitId, 'Wants a quote on rotors.');

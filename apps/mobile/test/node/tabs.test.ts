@@ -77,10 +77,10 @@ test('a tab that could not mark notes as attempted spares what the other then ad
 });
 
 test('a late refusal in one tab does not bring back what was discarded in the other', async () => {
-  const { first, second, phone, link, addCustomer, otherRep } = await twoTabs();
-  await addCustomer({ accountNo: 'A-77', assignedRepId: otherRep.id });
+  const { first, second, phone, link, createCustomer, otherRep } = await twoTabs();
+  await createCustomer({ accountNo: 'A-77', assignedRepId: otherRep.id });
   const answer = link.stall('/batch', 'reply');
-  await workOn(first).addCustomer('A-77');
+  await workOn(first).createCustomer('A-77');
   await phone.settle();
   await second.account.sync.now();
   await second.account.discard(second.notSent[0]!.refused!.group);

@@ -42,7 +42,7 @@ function* addOrEditCustomer(
   const [known] = yield* readWhere('customers', { accountKey: accountKey(accountNo) });
   const call = known
     ? callFor(commands.editCustomer, known.id, input)
-    : callFor(commands.addCustomer, randomUUID(), { ...input, accountNo });
+    : callFor(commands.createCustomer, randomUUID(), { ...input, accountNo });
   return yield* runCall(call, context);
 }
 

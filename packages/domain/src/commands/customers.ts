@@ -64,7 +64,7 @@ function* moveOpenItems(
   }
 }
 
-export const addCustomer = command({
+export const createCustomer = command({
   label: 'Add customer',
   method: 'POST',
   collection: 'customers',
@@ -135,7 +135,7 @@ export const editCustomer = command({
   },
 });
 
-export const deleteCustomer = command({
+export const removeCustomer = command({
   label: 'Delete customer',
   method: 'DELETE',
   collection: 'customers',

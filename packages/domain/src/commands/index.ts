@@ -1,6 +1,6 @@
 import { addCampaign, deleteCampaign, editCampaign, logCampaignSend } from './campaigns';
 import { addContact, deleteContact, editContact } from './contacts';
-import { addCustomer, deleteCustomer, editCustomer } from './customers';
+import { createCustomer, removeCustomer, editCustomer } from './customers';
 import { commentOnIssue, editIssue, logIssue } from './issues';
 import { editMember, markAlertAnnounced } from './members';
 import { cancelVisit, deleteVisit, editVisit, scheduleVisit } from './planning';
@@ -11,9 +11,9 @@ import { attachLocation, checkIn, checkOut, writeNotes } from './visiting';
 export const commands = {
   editMember,
   markAlertAnnounced,
-  addCustomer,
+  createCustomer,
   editCustomer,
-  deleteCustomer,
+  removeCustomer,
   addContact,
   editContact,
   deleteContact,

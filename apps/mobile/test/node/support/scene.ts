@@ -6,7 +6,7 @@ import { workOn } from './work';
 /** A dealership whose rep has one shop, one planned visit, and a phone that has just synced. */
 export async function repAtWork(server: { url: string }, options?: PhoneOptions) {
   const team = await createTeam(server);
-  const customer = await team.addCustomer();
+  const customer = await team.createCustomer();
   const visit = await team.addVisit(customer);
   const app = await signedInApp(server, team.rep, options);
   const { phone } = app;

@@ -21,8 +21,8 @@ export function workOn(app: App) {
   }
 
   return {
-    addCustomer: (accountNo: string, name = 'Canal Street Auto') =>
-      create(commands.addCustomer, { name, type: 'mechanical', accountNo }),
+    createCustomer: (accountNo: string, name = 'Canal Street Auto') =>
+      create(commands.createCustomer, { name, type: 'mechanical', accountNo }),
     addVisit: (customerId: string) =>
       create(commands.scheduleVisit, { customerId, scheduledAt: account.now() }),
     addTask(title: string, fields: object = {}) {

@@ -39,11 +39,11 @@ export function CustomerForm({ customer }: Props): ReactElement {
   const draft = useDraftForm<Values>({
     name: `customer/${customer?.id ?? 'new'}`,
     initial: valuesOf(customer),
-    schema: commands.addCustomer.schema,
+    schema: commands.createCustomer.schema,
     async save({ moveOpenItems, ...values }, changed) {
       // The schema has refused a form with no type.
       const type = values.type as CustomerType;
-      if (!customer) return account.submit(commands.addCustomer, id, { ...values, type });
+      if (!customer) return account.submit(commands.createCustomer, id, { ...values, type });
       if (Object.keys(changed).length === 0) return;
       return account.submit(commands.editCustomer, id, {
         ...changed,

@@ -34,7 +34,7 @@ export function ManagerActions({ customer, history }: Props): ReactElement {
     });
     if (!sure) return;
     await attempt(() => {
-      void account.submit(commands.deleteCustomer, customer.id);
+      void account.submit(commands.removeCustomer, customer.id);
       router.dismissTo('/customers');
     });
   };
