@@ -23,7 +23,9 @@ export const locator: Locator = {
   permission: async () => permissionOf(await Location.getForegroundPermissionsAsync()),
   ask: async () => permissionOf(await Location.requestForegroundPermissionsAsync()),
   // Satellites answer best in the parking lot, Wi-Fi under a steel roof.
-  sources: [() => measure(Location.Accuracy.High), () => measure(Location.Accuracy.Balanced)],
+  sources: [Location.Accuracy.High, Location.Accuracy.Balanced].map(
+    (accuracy) => () => measure(accuracy),
+  ),
   async lastKnown() {
     const position = await Location.getLastKnownPositionAsync();
     return position && fixOf(position);

@@ -30,7 +30,7 @@ export const locator: Locator = {
     return result === 'denied' ? 'not_granted' : 'granted';
   },
   sources: [
-    async () => {
+    async (): ReturnType<typeof measure> => {
       const answer = prompted;
       prompted = null;
       return answer && Date.now() - answer.at < ANSWER_KEPT_MS ? answer.result : measure();
