@@ -7,6 +7,10 @@ export function formatDay(when: Day | Instant): string {
   return day.format(day.isSame(moment(), 'year') ? 'ddd, MMM D' : 'MMM D, YYYY');
 }
 
+export function formatDayRange(from: Day, to: Day): string {
+  return [from, to].map((day) => moment(day).format('MMM D, YYYY')).join(' to ');
+}
+
 export function formatTime(at: Instant): string {
   return moment(at).format('h:mm A');
 }

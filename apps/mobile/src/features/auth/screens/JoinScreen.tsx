@@ -10,7 +10,7 @@ import { OtherWay } from '../components/OtherWay';
 export function JoinScreen(): ReactElement {
   const session = useSession();
   return (
-    <WelcomeFrame title="Join your dealership">
+    <WelcomeFrame title="Join or create a dealership">
       <InviteForm />
       <View className="flex-row items-center gap-3 py-1">
         <View className="h-px flex-1 bg-line" />

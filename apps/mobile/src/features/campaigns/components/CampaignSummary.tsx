@@ -2,7 +2,7 @@ import type { Campaign } from '@crm/domain';
 import type { ReactElement } from 'react';
 import { AppText, IconLine } from '@/components/ui';
 import { StoredImage } from '@/features/photos';
-import { formatDay } from '@/services/format';
+import { formatDayRange } from '@/services/format';
 
 type Props = { campaign: Campaign; bodyLines?: number };
 
@@ -15,7 +15,7 @@ export function CampaignSummary({ campaign, bodyLines }: Props): ReactElement {
       <AppText variant="detail" numberOfLines={bodyLines}>
         {body}
       </AppText>
-      <IconLine icon="calendar-outline" text={`${formatDay(startDate)} to ${formatDay(endDate)}`} />
+      <IconLine icon="calendar-outline" text={formatDayRange(startDate, endDate)} />
     </>
   );
 }

@@ -19,7 +19,7 @@ export function PerformanceTiles({ figures, month, withSales }: Props): ReactEle
       value: growthText(growthPercent),
       icon: trend === 'red' ? 'trending-down-outline' : 'trending-up-outline',
       tone: trend === 'red' || trend === 'green' ? trend : 'grey',
-      note: `${monthName(yearBefore(month), 'MMM YYYY')}: ${money(figures.salesLastYear)}`,
+      note: `All of ${monthName(yearBefore(month), 'MMM YYYY')}: ${money(figures.salesLastYear)}`,
       noteTone: trend,
     },
     {

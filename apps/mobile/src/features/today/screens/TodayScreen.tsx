@@ -5,6 +5,7 @@ import { ReminderOffer } from '@/features/reminders';
 import { useIsManager, useLoaded, usePullToRefresh } from '@/store';
 import { agendaRows } from '../components/agendaRows';
 import { DayAtAGlance } from '../components/DayAtAGlance';
+import { FirstSteps } from '../components/FirstSteps';
 import { useAgenda } from '../hooks/useAgenda';
 
 export function TodayScreen(): ReactElement {
@@ -27,6 +28,7 @@ export function TodayScreen(): ReactElement {
           loaded ? (
             <>
               <DayAtAGlance agenda={agenda} />
+              {isManager && <FirstSteps />}
               <ReminderOffer />
             </>
           ) : undefined
