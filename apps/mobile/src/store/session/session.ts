@@ -129,9 +129,12 @@ export class Session {
   private end(signIn: SignIn, notice: string | null): Promise<void> {
     return this.inTurn(async () => {
       if (this.current?.signIn !== signIn) return;
+      signIn.abandon();
+      // Before Sign-in shows, or closing the app at that moment would leave the member signed in.
+      if ((await readSignIn(this.device))?.id === signIn.state.id) {
+        await this.device.storage.multiRemove([SIGN_IN_KEY]).catch(() => undefined);
+      }
       await this.leave(notice);
-      if ((await readSignIn(this.device))?.id !== signIn.state.id) return;
-      await this.device.storage.multiRemove([SIGN_IN_KEY]).catch(() => undefined);
     });
   }
 
