@@ -4,7 +4,7 @@ import moment from 'moment';
 /** "Wed, Jan 6", with the year when it is not this one. */
 export function formatDay(when: Day | Instant): string {
   const day = moment(when);
-  return day.format(day.isSame(moment(), 'year') ? 'ddd, MMM D' : 'MMM D, YYYY');
+  return day.format(day.year() === new Date().getFullYear() ? 'ddd, MMM D' : 'MMM D, YYYY');
 }
 
 export function formatDayRange(from: Day, to: Day): string {

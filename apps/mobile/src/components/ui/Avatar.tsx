@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors, tones } from '@/theme';
 import { AppText } from './AppText';
@@ -21,7 +21,7 @@ function fillFor(name: string): string | undefined {
 
 type Props = { name: string; size?: number };
 
-export function Avatar({ name, size = 44 }: Props): ReactElement {
+export const Avatar = memo(function Avatar({ name, size = 44 }: Props): ReactElement {
   return (
     <View
       aria-hidden
@@ -38,4 +38,4 @@ export function Avatar({ name, size = 44 }: Props): ReactElement {
       </AppText>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText, type TextTone } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -13,7 +13,7 @@ type Props = {
   spokenLabel?: string;
 };
 
-export function IconLine({
+export const IconLine = memo(function IconLine({
   icon,
   text,
   onPress,
@@ -47,4 +47,4 @@ export function IconLine({
       {line}
     </Pressable>
   );
-}
+});

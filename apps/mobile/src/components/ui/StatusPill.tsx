@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { tones, type Tone } from '@/theme';
 import { AppText } from './AppText';
@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 
 type Props = { label: string; tone: Tone; icon?: IconName };
 
-export function StatusPill({ label, tone, icon }: Props): ReactElement {
+export const StatusPill = memo(function StatusPill({ label, tone, icon }: Props): ReactElement {
   return (
     <View className="max-w-full flex-row items-center">
       <View
@@ -20,7 +20,7 @@ export function StatusPill({ label, tone, icon }: Props): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 export function UnsyncedPill(): ReactElement {
   return <StatusPill label="Unsynced" tone="amber" icon="cloud-upload-outline" />;
