@@ -1,4 +1,12 @@
-import { inTimeOrder, isMissed, isOpenIssue, type Issue, type Task, type Visit } from '@crm/domain';
+import {
+  byIssueUrgency,
+  byTaskUrgency,
+  inTimeOrder,
+  isMissed,
+  type Issue,
+  type Task,
+  type Visit,
+} from '@crm/domain';
 import { useHistory, useRecordsWhere, useToday } from '@/store';
 
 export type ShopHistory = {
@@ -25,15 +33,8 @@ export function useShopHistory(customerId: string): ShopHistory {
   return {
     upcoming: visits.filter(isAhead),
     past: visits.filter((visit) => !isAhead(visit)).reverse(),
-    issues: [...useRecordsWhere('issues', here)].sort(
-      (a, b) =>
-        Number(isOpenIssue(b)) - Number(isOpenIssue(a)) || b.createdAt.localeCompare(a.createdAt),
-    ),
-    tasks: [...useRecordsWhere('tasks', here)].sort(
-      (a, b) =>
-        Number(a.status === 'done') - Number(b.status === 'done') ||
-        a.dueDate.localeCompare(b.dueDate),
-    ),
+    issues: [...useRecordsWhere('issues', here)].sort(byIssueUrgency),
+    tasks: [...useRecordsWhere('tasks', here)].sort(byTaskUrgency),
     retry: older.some(({ error }) => error)
       ? () => older.forEach(({ reload }) => reload())
       : undefined,
