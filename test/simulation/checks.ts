@@ -49,7 +49,11 @@ export async function checkWrites(world: World, notSent: QueuedWrite[]) {
     const [place] = places;
     const held = notSent.some((write) => carries(write, intent));
     const discarded = journal.discarded.some((write) => carries(write, intent));
-    if (place === undefined) {
+    // Two devices can check out in the same millisecond; the one in the log is the one not refused.
+    const isArrivedTwin = (other: Intent) =>
+      isDeepStrictEqual(other.effect, intent.effect) &&
+      !notSent.some((write) => carries(write, other));
+    if (place === undefined || (held && journal.intents.some(isArrivedTwin))) {
       if (held) world.note('kept in Not sent');
       else if (intent.promised && !discarded) violations.push(`loss: ${describe(intent)}`);
       continue;

@@ -76,6 +76,9 @@ export async function heal(world: World) {
       }
       await carryAll(world);
       await bringToRest(world, handset, person);
+      // Before the Retry, or a refusal met by an app that was launched just now would go unseen.
+      world.journal.watch(handset.apps[0]!);
+      world.journal.observe();
       // One Retry settles whatever was set aside, or refused, and had arrived all the same.
       const groups = new Set(handset.apps[0]!.notSent.map(({ refused }) => refused!.group));
       for (const group of groups) {
