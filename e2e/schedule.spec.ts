@@ -121,6 +121,9 @@ test('a manager plans for a rep, filters by rep and looks back past the phone’
 
   const cards = button(page, /^\d+:\d\d [AP]M/);
   await expect(cards).toHaveCount(2);
+  // The toast slides over the filter, and would take the click.
+  await page.clock.runFor(10_000);
+  await expect(page.getByTestId('toast')).toBeHidden();
   await button(page, 'All reps').click();
   await page.getByRole('radio', { name: 'Casey Lund' }).click();
   await expect(cards).toHaveText([/Elm Street Garage.*Casey Lund/]);
