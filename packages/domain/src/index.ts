@@ -5,6 +5,7 @@ export { callFor, type Command, type InputOf } from './command';
 export { commands } from './commands';
 export { mayBeAssigned } from './commands/assignment';
 export { accountKey } from './commands/customers';
+export { UNSTARTED_VISIT } from './commands/planning';
 export * from './customerFilters';
 export * from './customerSearch';
 export * from './days';

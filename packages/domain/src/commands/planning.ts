@@ -42,28 +42,30 @@ type Plan = Pick<
   'customerId' | 'customerName' | 'repId' | 'scheduledAt' | 'durationMin' | 'purpose' | 'notes'
 >;
 
+/** Every new visit starts with these. */
+export const UNSTARTED_VISIT = {
+  status: 'planned',
+  checkInAt: null,
+  checkInReceivedAt: null,
+  checkInLat: null,
+  checkInLng: null,
+  checkInAccuracyM: null,
+  checkInDistanceM: null,
+  checkInMocked: false,
+  checkInNoFixReason: null,
+  checkOutAt: null,
+  checkOutReceivedAt: null,
+  outcome: null,
+  closedBy: null,
+  notesEditedAt: null,
+  clockAhead: false,
+  workedAfter: null,
+  releasedAtVersion: {},
+  deleted: false,
+} satisfies Partial<Visit>;
+
 function createPlanned(workspace: Workspace, id: string, plan: Plan): void {
-  workspace.create('visits', id, {
-    ...plan,
-    status: 'planned',
-    checkInAt: null,
-    checkInReceivedAt: null,
-    checkInLat: null,
-    checkInLng: null,
-    checkInAccuracyM: null,
-    checkInDistanceM: null,
-    checkInMocked: false,
-    checkInNoFixReason: null,
-    checkOutAt: null,
-    checkOutReceivedAt: null,
-    outcome: null,
-    closedBy: null,
-    notesEditedAt: null,
-    clockAhead: false,
-    workedAfter: null,
-    releasedAtVersion: {},
-    deleted: false,
-  });
+  workspace.create('visits', id, { ...plan, ...UNSTARTED_VISIT });
 }
 
 /** The member who makes a new visit to this customer, unless someone is chosen. */
