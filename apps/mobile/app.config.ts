@@ -25,6 +25,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND_BLUE },
+  experiments: { reactCompiler: true },
   plugins: [
     'expo-router',
     '@react-native-community/datetimepicker',

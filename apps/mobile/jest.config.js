@@ -16,6 +16,12 @@ const transpiled = [
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, options] = preset.transform['\\.[jt]sx?$'];
+  // Through the React Compiler, as Metro builds the app.
+  const compile = [
+    babelJest,
+    { ...options, caller: { ...options.caller, supportsReactCompiler: true } },
+  ];
   return {
     preset: `jest-expo/${platform}`,
     displayName: preset.displayName,
@@ -25,7 +31,7 @@ function project(platform) {
       '\\.css$': '<rootDir>/test/native/support/empty.ts',
       '^@/(.*)$': '<rootDir>/src/$1',
     },
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': compile, '\\.mjs$': compile },
     transformIgnorePatterns: [
       `/node_modules/(?!${transpiled.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',

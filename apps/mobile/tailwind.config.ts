@@ -10,10 +10,26 @@ function mapValues<In, Out>(table: Record<string, In>, convert: (value: In) => O
 
 const px = (value: number): string => `${value}px`;
 
+/** Used or not, these have a browser set some fifty variables on every element that it styles. */
+const SLOW_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 export default {
   content: ['./src/**/*.{ts,tsx}'],
   presets: [nativewind],
   darkMode: 'class',
+  corePlugins: Object.fromEntries(SLOW_PLUGINS.map((name) => [name, false])),
   theme: {
     colors: { transparent: 'transparent', ...colors, ...tones },
     // Each weight is its own font file, so `font-bold` picks a family and never a weight.

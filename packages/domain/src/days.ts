@@ -12,7 +12,7 @@ export function isDay(text: string): boolean {
 
 /** The day on this device's clock. */
 export function localDay(at: Instant | Date): Day {
-  return moment(at).format(DAY_FORMAT);
+  return moment(new Date(at)).format(DAY_FORMAT);
 }
 
 /** The day in a named time zone. For the server: Hermes lacks parts of Intl. */
@@ -30,7 +30,7 @@ export function localInstant(day: Day, time: string): Instant {
 }
 
 export function localTime(at: Instant): string {
-  return moment(at).format('HH:mm');
+  return moment(new Date(at)).format('HH:mm');
 }
 
 /** The same local time of day on another day, also across a daylight-saving change. */

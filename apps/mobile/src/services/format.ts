@@ -3,7 +3,8 @@ import moment from 'moment';
 
 /** "Wed, Jan 6", with the year when it is not this one. */
 export function formatDay(when: Day | Instant): string {
-  const day = moment(when);
+  // Date reads an instant many times faster than moment does, but takes a day for UTC.
+  const day = moment(when.includes('T') ? new Date(when) : when);
   return day.format(day.year() === new Date().getFullYear() ? 'ddd, MMM D' : 'MMM D, YYYY');
 }
 
@@ -12,7 +13,7 @@ export function formatDayRange(from: Day, to: Day): string {
 }
 
 export function formatTime(at: Instant): string {
-  return moment(at).format('h:mm A');
+  return moment(new Date(at)).format('h:mm A');
 }
 
 export function formatDayTime(at: Instant): string {

@@ -6,6 +6,7 @@ export { attempt, showFieldErrors } from './hooks/failures';
 export { QuietWhileHidden } from './hooks/QuietWhileHidden';
 export * from './hooks/records';
 export { SessionContext, useAccount, useSession, useSessionState } from './hooks/session';
+export { useAgo } from './hooks/useAgo';
 export { useDraftForm, type DraftForm } from './hooks/useDraftForm';
 export * from './hooks/useFetched';
 export { usePullToRefresh } from './hooks/usePullToRefresh';

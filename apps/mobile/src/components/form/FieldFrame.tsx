@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { AppText } from '../ui';
+import { AppText, Box } from '../ui';
 
 type Props = { label: string; hint?: string; error?: string; children: ReactNode };
 
 export function FieldFrame({ label, hint, error, children }: Props): ReactElement {
   return (
-    <View className="gap-1.5">
+    <Box className="gap-1.5">
       <AppText variant="label" tone="brand">
         {label}
       </AppText>
@@ -21,6 +20,6 @@ export function FieldFrame({ label, hint, error, children }: Props): ReactElemen
           {hint}
         </AppText>
       ) : null}
-    </View>
+    </Box>
   );
 }

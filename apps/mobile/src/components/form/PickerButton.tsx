@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Keyboard, Pressable } from 'react-native';
-import { AppText, Icon, type IconName } from '../ui';
+import { AppText, Icon, Tappable, type IconName } from '../ui';
 
 type Props = {
   label: string;
@@ -24,7 +24,7 @@ export function PickerButton({
   onPress,
 }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`${label}: ${chosen ?? placeholder}`}
       disabled={disabled}
@@ -38,6 +38,6 @@ export function PickerButton({
         {chosen ?? placeholder}
       </AppText>
       {!disabled && <Icon name={icon} />}
-    </Pressable>
+    </Tappable>
   );
 }

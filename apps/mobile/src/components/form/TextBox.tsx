@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { Platform, View, type TextInput, type TextInputProps } from 'react-native';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
 import { TextInput as PaperInput } from 'react-native-paper';
 import { colors, sizes } from '@/theme';
-import { IconButton } from '../ui';
+import { Box, IconButton } from '../ui';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -44,7 +44,7 @@ export function TextBox({ kind = 'text', label, invalid = false, ...input }: Pro
   const [revealed, setRevealed] = useState(false);
   const secret = kind === 'password' || kind === 'newPassword';
   return (
-    <View className="justify-center">
+    <Box className="relative justify-center">
       <PaperInput
         {...KINDS[kind]}
         {...input}
@@ -61,14 +61,14 @@ export function TextBox({ kind = 'text', label, invalid = false, ...input }: Pro
         ]}
       />
       {secret && (
-        <View className="absolute right-0.5">
+        <Box className="absolute right-0.5">
           <IconButton
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}
             label={revealed ? 'Hide characters' : 'Show characters'}
             onPress={() => setRevealed(!revealed)}
           />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText, Icon } from '../ui';
+import { AppText, Box, Icon, Tappable } from '../ui';
 
 const TABS = [
   { name: 'index', label: 'Today', icon: 'home' },
@@ -31,15 +30,15 @@ export function MainTabs({ above }: Props): ReactElement {
 function TabBar({ state, navigation, insets, above }: BottomTabBarProps & Props): ReactElement {
   const current = state.routes[state.index]?.name;
   return (
-    <View className="bg-page">
-      <View className="w-full max-w-column self-center">{above}</View>
-      <View className="border-t border-line bg-surface" style={{ paddingBottom: insets.bottom }}>
-        <View role="tablist" className="w-full max-w-column flex-row self-center">
+    <Box className="bg-page">
+      <Box className="w-full max-w-column self-center">{above}</Box>
+      <Box className="border-t border-line bg-surface" style={{ paddingBottom: insets.bottom }}>
+        <Box role="tablist" className="w-full max-w-column flex-row self-center">
           {TABS.map(({ name, label, icon }) => {
             const selected = name === current;
             const tone = selected ? 'brand' : 'muted';
             return (
-              <Pressable
+              <Tappable
                 key={name}
                 role="tab"
                 aria-selected={selected}
@@ -55,11 +54,11 @@ function TabBar({ state, navigation, insets, above }: BottomTabBarProps & Props)
                 >
                   {label}
                 </AppText>
-              </Pressable>
+              </Tappable>
             );
           })}
-        </View>
-      </View>
-    </View>
+        </Box>
+      </Box>
+    </Box>
   );
 }

@@ -1,13 +1,10 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/theme';
-import { ADD_BUTTON_ROOM, AddButton, type Action } from '../ui';
+import { ADD_BUTTON_ROOM, AddButton, Box, type Action } from '../ui';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboardAware';
 import { TopBar } from './TopBar';
 
 type Props = {
@@ -46,9 +43,9 @@ export function Page({
   const homeBar = tab ? 0 : insets.bottom;
 
   return (
-    <View className="flex-1 bg-page" style={{ paddingBottom: footer ? 0 : homeBar }}>
+    <Box className="flex-1 bg-page" style={{ paddingBottom: footer ? 0 : homeBar }}>
       <TopBar title={title} tab={tab} onBack={onBack} />
-      <View className="flex-1">
+      <Box className="relative flex-1">
         {scroll ? (
           <KeyboardAwareScrollView
             ref={scrollRef}
@@ -58,15 +55,15 @@ export function Page({
               onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
             }
           >
-            <View
+            <Box
               className={`${COLUMN} gap-4 px-gutter pt-4`}
               style={{ paddingBottom: add ? ADD_BUTTON_ROOM : sizes.gutter }}
             >
               {children}
-            </View>
+            </Box>
           </KeyboardAwareScrollView>
         ) : (
-          <View className={`${COLUMN} flex-1`}>{children}</View>
+          <Box className={`${COLUMN} flex-1`}>{children}</Box>
         )}
         {add && (
           <View
@@ -76,19 +73,19 @@ export function Page({
             <AddButton {...add} />
           </View>
         )}
-      </View>
+      </Box>
       {footer ? (
         <KeyboardStickyView offset={{ opened: homeBar }}>
-          <View className="border-t border-line bg-surface" style={{ paddingBottom: homeBar }}>
+          <Box className="border-t border-line bg-surface" style={{ paddingBottom: homeBar }}>
             <View
               className={`${COLUMN} gap-2 px-gutter py-3`}
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
               {footer}
             </View>
-          </View>
+          </Box>
         </KeyboardStickyView>
       ) : null}
-    </View>
+    </Box>
   );
 }

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   AppText,
   Avatar,
+  Box,
   Button,
   Icon,
   IconButton,
   IconDisc,
   Scrim,
   StatusPill,
+  Tappable,
   type ActionTile,
 } from '../ui';
 
@@ -51,15 +53,15 @@ export function SideMenu({
       onRequestClose={onClose}
     >
       <Scrim onPress={onClose} />
-      <View
-        className="w-5/6 max-w-xs flex-1 bg-surface"
+      <Box
+        className="relative w-5/6 max-w-xs flex-1 bg-surface"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
-        <View className="items-end px-2 pt-1.5">
+        <Box className="items-end px-2 pt-1.5">
           <IconButton icon="close" label="Close menu" onPress={onClose} />
-        </View>
+        </Box>
         <ScrollView contentContainerClassName="grow gap-4 px-gutter pb-gutter">
-          <View className="items-center gap-1">
+          <Box className="items-center gap-1">
             <Avatar name={name} size={72} />
             <AppText variant="heading" className="mt-1 max-w-full text-center">
               {name}
@@ -68,10 +70,10 @@ export function SideMenu({
               {dealership}
             </AppText>
             <StatusPill label={role} tone="blue" />
-          </View>
-          <View className="grow">
+          </Box>
+          <Box className="grow">
             {items.map(({ label, icon, tone, count, onPress }) => (
-              <Pressable
+              <Tappable
                 key={label}
                 role="button"
                 onPress={choose(onPress)}
@@ -83,9 +85,9 @@ export function SideMenu({
                 </AppText>
                 {count ? <StatusPill label={String(count)} tone={tone ?? 'blue'} /> : null}
                 <Icon name="chevron-forward" size={18} />
-              </Pressable>
+              </Tappable>
             ))}
-          </View>
+          </Box>
           <Button
             label="Sign out"
             variant="danger"
@@ -93,7 +95,7 @@ export function SideMenu({
             onPress={choose(onSignOut)}
           />
         </ScrollView>
-      </View>
+      </Box>
     </Modal>
   );
 }

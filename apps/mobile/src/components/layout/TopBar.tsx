@@ -1,26 +1,25 @@
-import { memo, useContext, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useContext, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, IconButton } from '../ui';
+import { AppText, Box, IconButton } from '../ui';
 import { goBack } from './goBack';
 import { HeaderSlots } from './HeaderSlots';
 
 type Props = { title: string; tab: boolean; onBack?: () => void };
 
-export const TopBar = memo(function TopBar({ title, tab, onBack = goBack }: Props): ReactElement {
+export function TopBar({ title, tab, onBack = goBack }: Props): ReactElement {
   const { right, openMenu } = useContext(HeaderSlots);
   const insets = useSafeAreaInsets();
   return (
-    <View className="bg-brand" style={{ paddingTop: insets.top }}>
-      <View className="min-h-header w-full max-w-column flex-row items-center self-center px-2">
-        <View className="w-16">
+    <Box className="bg-brand" style={{ paddingTop: insets.top }}>
+      <Box className="min-h-header w-full max-w-column flex-row items-center self-center px-2">
+        <Box className="w-16">
           {!tab && (
             <IconButton icon="chevron-back" label="Back" tone="white" onPress={() => onBack()} />
           )}
           {tab && openMenu && (
             <IconButton icon="menu-outline" label="Menu" tone="white" onPress={() => openMenu()} />
           )}
-        </View>
+        </Box>
         <AppText
           role="heading"
           variant="heading"
@@ -31,8 +30,8 @@ export const TopBar = memo(function TopBar({ title, tab, onBack = goBack }: Prop
         >
           {title}
         </AppText>
-        <View className="min-w-16 items-end">{right}</View>
-      </View>
-    </View>
+        <Box className="min-w-16 items-end">{right}</Box>
+      </Box>
+    </Box>
   );
-});
+}

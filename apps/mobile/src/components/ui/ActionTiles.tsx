@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Tone } from '@/theme';
 import { AppText } from './AppText';
 import type { Action } from './Button';
 import { Card } from './Card';
+import { Box } from './elements/elements';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 
@@ -13,7 +13,7 @@ type Props = { actions: readonly ActionTile[] };
 
 export function ActionTiles({ actions }: Props): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {actions.map(({ label, icon, tone, onPress }) => (
         <Card
           key={label}
@@ -26,6 +26,6 @@ export function ActionTiles({ actions }: Props): ReactElement {
           </AppText>
         </Card>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { shadows } from '@/theme';
 import type { Action } from './Button';
+import { Tappable } from './elements/elements';
 import { Icon } from './Icon';
 
 /** The space that scrolling content leaves at its end, so that the button covers nothing. */
@@ -9,14 +9,14 @@ export const ADD_BUTTON_ROOM = 96;
 
 export function AddButton({ label, onPress }: Action): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="h-14 w-14 items-center justify-center rounded-full bg-brand active:bg-blue-ink"
       style={shadows.floating}
     >
       <Icon name="add" size={28} tone="white" />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
 import { colors, tones, type Tone } from '@/theme';
+import { TextRun } from './elements/elements';
+import type { TextRunProps } from './elements/types';
 
 const VARIANTS = {
   title: 'font-bold text-title',
@@ -18,7 +19,7 @@ export function toneColor(tone: TextTone): string {
   return tone in tones ? tones[tone as Tone].ink : colors[tone as Exclude<TextTone, Tone>];
 }
 
-type Props = TextProps & { variant?: keyof typeof VARIANTS; tone?: TextTone };
+type Props = TextRunProps & { variant?: keyof typeof VARIANTS; tone?: TextTone };
 
 export function AppText({
   variant = 'body',
@@ -28,9 +29,9 @@ export function AppText({
   ...rest
 }: Props): ReactElement {
   return (
-    <Text
+    <TextRun
       className={`${VARIANTS[variant]} ${className}`}
-      style={[{ color: toneColor(tone) }, style]}
+      style={{ color: toneColor(tone), ...style }}
       {...rest}
     />
   );

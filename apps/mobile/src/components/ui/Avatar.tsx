@@ -1,7 +1,7 @@
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { colors, tones } from '@/theme';
 import { AppText } from './AppText';
+import { Box } from './elements/elements';
 
 const FILLS = [colors.brand, tones.amber.ink, tones.green.ink, tones.purple.ink];
 
@@ -21,9 +21,9 @@ function fillFor(name: string): string | undefined {
 
 type Props = { name: string; size?: number };
 
-export const Avatar = memo(function Avatar({ name, size = 44 }: Props): ReactElement {
+export function Avatar({ name, size = 44 }: Props): ReactElement {
   return (
-    <View
+    <Box
       aria-hidden
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor: fillFor(name) }}
@@ -32,10 +32,10 @@ export const Avatar = memo(function Avatar({ name, size = 44 }: Props): ReactEle
         variant="heading"
         tone="white"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+        style={{ fontSize: size * 0.36 }}
       >
         {initials(name)}
       </AppText>
-    </View>
+    </Box>
   );
-});
+}

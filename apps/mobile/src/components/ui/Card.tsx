@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import { shadows } from '@/theme';
+import { Box, Tappable } from './elements/elements';
 
 type Props = {
   children: ReactNode;
@@ -23,13 +23,13 @@ export function Card({
   const look = `rounded-card bg-surface ${className}`;
   if (!onPress) {
     return (
-      <View testID={testID} className={look} style={shadows.card}>
+      <Box testID={testID} className={look} style={shadows.card}>
         {children}
-      </View>
+      </Box>
     );
   }
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       testID={testID}
@@ -38,6 +38,6 @@ export function Card({
       style={shadows.card}
     >
       {children}
-    </Pressable>
+    </Tappable>
   );
 }

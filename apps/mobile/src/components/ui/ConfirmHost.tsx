@@ -1,11 +1,12 @@
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
-import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { FullWindowOverlay } from 'react-native-screens';
 import { radius, sizes } from '@/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { openQuestion, watchQuestions } from './confirm';
+import { Box } from './elements/elements';
 
 export function ConfirmHost(): ReactElement | null {
   const question = useSyncExternalStore(watchQuestions, openQuestion);
@@ -33,14 +34,14 @@ export function ConfirmHost(): ReactElement | null {
           {title}
         </AppText>
         {message ? <AppText tone="grey">{message}</AppText> : null}
-        <View className="mt-3 gap-2">
+        <Box className="mt-3 gap-2">
           <Button
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
             onPress={() => answer(true)}
           />
           <Button label={cancelLabel} variant="secondary" onPress={decline} />
-        </View>
+        </Box>
       </ScrollView>
     </Dialog>
   );

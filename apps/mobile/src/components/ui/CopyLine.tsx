@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { copyQuietly } from '@/services/clipboard';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Box } from './elements/elements';
 
 type Props = {
   text: string;
@@ -19,7 +19,7 @@ export function CopyLine({ text, code = false }: Props): ReactElement {
       setTried({ text, label: copied ? 'Copied' : 'Not copied' }),
     );
   return (
-    <View className="flex-row items-center gap-2">
+    <Box className="flex-row items-center gap-2">
       <AppText
         selectable
         variant={code ? 'title' : 'body'}
@@ -34,6 +34,6 @@ export function CopyLine({ text, code = false }: Props): ReactElement {
         spokenLabel={`${label} ${text}`}
         onPress={copy}
       />
-    </View>
+    </Box>
   );
 }

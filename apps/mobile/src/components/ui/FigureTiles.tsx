@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { sizes, type Tone } from '@/theme';
 import { AppText, type TextTone } from './AppText';
 import { Card } from './Card';
+import { Box } from './elements/elements';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 
@@ -30,10 +31,10 @@ export function FigureTiles({ figures, columns = 3 }: Props): ReactElement {
   const layout = columns === 3 ? 'items-center px-1' : 'px-3';
   const align = columns === 3 ? 'text-center' : '';
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {figures.map(({ label, value, icon, tone, note, noteTone = 'muted', onPress }) => (
         // A tile widens to fit its figure, so that an amount never breaks between digits.
-        <View
+        <Box
           key={label}
           className={`grow ${columns === 3 ? 'basis-1/4' : 'basis-2/5'}`}
           style={{
@@ -61,8 +62,8 @@ export function FigureTiles({ figures, columns = 3 }: Props): ReactElement {
               </AppText>
             ) : null}
           </Card>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

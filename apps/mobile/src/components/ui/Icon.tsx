@@ -1,17 +1,30 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { toneColor, type TextTone } from './AppText';
+import { TextRun } from './elements/elements';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-type Props = { name: IconName; size?: number; tone?: TextTone; color?: string };
+const FONT = Ionicons.getFontFamily();
+
+type Props = { name: IconName; size?: number; tone?: TextTone; color?: string; className?: string };
 
 /** Always decoration: the text or control beside it carries the meaning. */
-export const Icon = memo(function Icon({
+export function Icon({
   name,
   size = 20,
   tone = 'muted',
   color,
+  className = '',
 }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={color ?? toneColor(tone)} />;
-});
+  return (
+    <TextRun
+      aria-hidden
+      allowFontScaling={false}
+      className={`web:select-none web:leading-[normal] ${className}`}
+      style={{ fontFamily: FONT, fontSize: size, color: color ?? toneColor(tone) }}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </TextRun>
+  );
+}

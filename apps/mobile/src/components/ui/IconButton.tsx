@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import type { TextTone } from './AppText';
+import { Tappable } from './elements/elements';
 import { Icon, type IconName } from './Icon';
 
 type Props = {
@@ -13,7 +13,7 @@ type Props = {
 
 export function IconButton({ icon, label, onPress, tone = 'grey', disabled }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -21,6 +21,6 @@ export function IconButton({ icon, label, onPress, tone = 'grey', disabled }: Pr
       className={`h-touch w-touch items-center justify-center rounded-full active:opacity-50 ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} size={24} tone={tone} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,6 @@
-import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import type { ReactElement } from 'react';
 import { AppText, type TextTone } from './AppText';
+import { Box, Tappable } from './elements/elements';
 import { Icon, type IconName } from './Icon';
 
 type Props = {
@@ -13,7 +13,7 @@ type Props = {
   spokenLabel?: string;
 };
 
-export const IconLine = memo(function IconLine({
+export function IconLine({
   icon,
   text,
   onPress,
@@ -22,10 +22,8 @@ export const IconLine = memo(function IconLine({
   spokenLabel,
 }: Props): ReactElement {
   const line = (
-    <View className="flex-row gap-2">
-      <View className="pt-0.5">
-        <Icon name={icon} size={16} tone={tone} />
-      </View>
+    <Box className="flex-row gap-2">
+      <Icon name={icon} size={16} tone={tone} className="pt-0.5" />
       <AppText
         variant={onPress ? 'label' : 'detail'}
         tone={tone}
@@ -34,17 +32,17 @@ export const IconLine = memo(function IconLine({
       >
         {text}
       </AppText>
-    </View>
+    </Box>
   );
   if (!onPress) return line;
   return (
-    <Pressable
+    <Tappable
       role="link"
       aria-label={spokenLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-touch justify-center active:opacity-50"
     >
       {line}
-    </Pressable>
+    </Tappable>
   );
-});
+}

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { View } from 'react-native';
 import { sizes } from '@/theme';
 import { ADD_BUTTON_ROOM } from './AddButton';
+import { Box } from './elements/elements';
 
 type Props<Item> = {
   items: readonly Item[];
@@ -54,8 +54,8 @@ export function LongList<Item>({
       getItemType={kindOf}
       initialScrollIndex={startAt}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View className={dense ? '' : 'pb-3'}>{renderItem(item)}</View>}
-      ListHeaderComponent={<View className={header ? 'gap-3 pb-3 pt-4' : 'pt-3'}>{header}</View>}
+      renderItem={({ item }) => <Box className={dense ? '' : 'pb-3'}>{renderItem(item)}</Box>}
+      ListHeaderComponent={<Box className={header ? 'gap-3 pb-3 pt-4' : 'pt-3'}>{header}</Box>}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
       onRefresh={onRefresh}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { Card } from './Card';
+import { Box } from './elements/elements';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { TextLink } from './TextLink';
@@ -21,7 +21,7 @@ export function NothingYet({ icon, title, hint, action, compact = false }: Props
     return (
       <Card className="min-h-14 flex-row flex-wrap content-center items-center gap-x-3 px-4 py-1.5">
         <Icon name={icon} />
-        <View className="grow basis-24 py-1.5">
+        <Box className="grow basis-24 py-1.5">
           <AppText variant="detail" tone="grey">
             {title}
           </AppText>
@@ -30,13 +30,13 @@ export function NothingYet({ icon, title, hint, action, compact = false }: Props
               {hint}
             </AppText>
           ) : null}
-        </View>
+        </Box>
         {action && <TextLink {...action} />}
       </Card>
     );
   }
   return (
-    <View className="items-center gap-2 py-8">
+    <Box className="items-center gap-2 py-8">
       <IconDisc icon={icon} size={64} />
       <AppText variant="heading" className="text-center">
         {title}
@@ -47,10 +47,10 @@ export function NothingYet({ icon, title, hint, action, compact = false }: Props
         </AppText>
       ) : null}
       {action && (
-        <View className="mt-2 max-w-full">
+        <Box className="mt-2 max-w-full">
           <Button {...action} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { ToastKind } from '@/services/toast';
 import { tones, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import type { Action } from './Button';
+import { Box } from './elements/elements';
 import { Icon, type IconName } from './Icon';
 import { TextLink } from './TextLink';
 
@@ -19,14 +19,14 @@ type Props = { kind?: ToastKind; title?: string; message: string; action?: Actio
 export function Notice({ kind = 'info', title, message, action }: Props): ReactElement {
   const { tone, icon } = KINDS[kind];
   return (
-    <View
+    <Box
       role={kind === 'error' || kind === 'warning' ? 'alert' : 'status'}
       aria-live="polite"
       className="flex-row gap-2.5 rounded-control border p-3"
       style={{ backgroundColor: tones[tone].tint, borderColor: tones[tone].solid }}
     >
       <Icon name={icon} tone={tone} />
-      <View className="flex-1">
+      <Box className="flex-1">
         {title ? (
           <AppText variant="label" tone={tone}>
             {title}
@@ -34,11 +34,11 @@ export function Notice({ kind = 'info', title, message, action }: Props): ReactE
         ) : null}
         <AppText variant="detail">{message}</AppText>
         {action && (
-          <View className="-mb-3 items-start">
+          <Box className="-mb-3 items-start">
             <TextLink {...action} tone="blue" />
-          </View>
+          </Box>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import { searchable } from '@crm/domain';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { AppText } from './AppText';
+import { Box, Tappable } from './elements/elements';
 import { Icon } from './Icon';
 import { LongList } from './LongList';
 import { NothingYet } from './NothingYet';
@@ -58,20 +58,20 @@ export function OptionSheet({
   if (options.length <= MOST_WITHOUT_SEARCH) {
     return (
       <Sheet visible title={title} onClose={onClose}>
-        <View>
+        <Box>
           {rows.map((row) => (
-            <View key={row.value ?? ''}>{renderRow(row)}</View>
+            <Box key={row.value ?? ''}>{renderRow(row)}</Box>
           ))}
-        </View>
+        </Box>
         {rows.length === 0 && <NothingYet icon="list-outline" title="Nothing to choose from yet" />}
       </Sheet>
     );
   }
   return (
     <Sheet visible title={title} onClose={onClose} scroll={false}>
-      <View className="px-gutter">
+      <Box className="px-gutter">
         <SearchField label="Search" value={query} onChange={setQuery} />
-      </View>
+      </Box>
       <LongList
         dense
         items={rows}
@@ -87,13 +87,13 @@ type RowProps = { row: Row; checked: boolean; onPress: () => void };
 
 function OptionRow({ row, checked, onPress }: RowProps): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="radio"
       aria-checked={checked}
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-3 border-b border-line py-2 active:opacity-60"
     >
-      <View className="flex-1">
+      <Box className="flex-1">
         <AppText variant="strong" tone={checked ? 'brand' : 'ink'}>
           {row.label}
         </AppText>
@@ -102,8 +102,8 @@ function OptionRow({ row, checked, onPress }: RowProps): ReactElement {
             {row.detail}
           </AppText>
         ) : null}
-      </View>
+      </Box>
       {checked && <Icon name="checkmark" tone="brand" />}
-    </Pressable>
+    </Tappable>
   );
 }

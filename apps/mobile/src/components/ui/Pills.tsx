@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { AppText } from './AppText';
+import { Box, Tappable } from './elements/elements';
 
 export type Choice<Value> = { value: Value; label: string; count?: number };
 
@@ -21,16 +22,16 @@ export function Pill({
   role = 'checkbox',
 }: PillProps): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-checked={role === 'button' ? undefined : checked}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-touch min-w-touch max-w-full items-center justify-center rounded-full border px-4 active:opacity-60 ${checked ? 'border-brand bg-brand' : 'border-line bg-surface'}`}
     >
       <AppText variant="label" tone={checked ? 'white' : 'grey'}>
         {count === undefined ? label : `${label} (${count})`}
       </AppText>
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -50,7 +51,7 @@ export function ChoicePills<Value>({
   wrap = true,
 }: GroupProps<Value> & { wrap?: boolean }): ReactElement {
   return (
-    <View
+    <Box
       role="radiogroup"
       aria-label={label}
       className={`flex-row gap-2 ${wrap ? 'flex-wrap' : ''}`}
@@ -65,7 +66,7 @@ export function ChoicePills<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -85,7 +86,7 @@ export function FilterPills<Value>({
 /** One row that scrolls to the screen's edges. */
 export function PillRow({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View className="-mx-gutter">
+    <Box className="-mx-gutter">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -94,6 +95,6 @@ export function PillRow({ children }: { children: ReactNode }): ReactElement {
       >
         {children}
       </ScrollView>
-    </View>
+    </Box>
   );
 }

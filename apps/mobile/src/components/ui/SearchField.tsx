@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { colors } from '@/theme';
+import { Box } from './elements/elements';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -13,7 +14,7 @@ type Props = {
 
 export function SearchField({ label, value, onChange, placeholder = label }: Props): ReactElement {
   return (
-    <View className="justify-center">
+    <Box className="relative justify-center">
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -26,14 +27,14 @@ export function SearchField({ label, value, onChange, placeholder = label }: Pro
         enterKeyHint="search"
         className={`min-h-control rounded-control border border-line bg-surface pl-10 font-regular text-[16px] text-ink web:outline-brand ${value ? 'pr-touch' : 'pr-3'}`}
       />
-      <View className="pointer-events-none absolute left-3">
+      <Box className="pointer-events-none absolute left-3">
         <Icon name="search-outline" />
-      </View>
+      </Box>
       {value !== '' && (
-        <View className="absolute right-0">
+        <Box className="absolute right-0">
           <IconButton icon="close" label="Clear search" onPress={() => onChange('')} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/theme';
 import { AppText } from './AppText';
+import { Box } from './elements/elements';
 import { IconButton } from './IconButton';
 import { Scrim } from './Scrim';
 
@@ -42,16 +43,16 @@ export function Sheet({
         pointerEvents="box-none"
         style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + sizes.header }}
       >
-        <View
+        <Box
           className={`w-full max-w-narrow shrink self-center rounded-t-sheet bg-surface ${scroll ? '' : 'grow'}`}
           style={{ paddingBottom: insets.bottom }}
         >
-          <View className="flex-row items-center py-2 pl-gutter pr-2">
+          <Box className="flex-row items-center py-2 pl-gutter pr-2">
             <AppText role="heading" variant="heading" className="flex-1">
               {title}
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />
-          </View>
+          </Box>
           {scroll ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -60,10 +61,10 @@ export function Sheet({
               {children}
             </ScrollView>
           ) : (
-            <View className="flex-1">{children}</View>
+            <Box className="flex-1">{children}</Box>
           )}
-          {footer ? <View className="gap-2 px-gutter pb-4">{footer}</View> : null}
-        </View>
+          {footer ? <Box className="gap-2 px-gutter pb-4">{footer}</Box> : null}
+        </Box>
       </KeyboardAvoidingView>
     </Modal>
   );

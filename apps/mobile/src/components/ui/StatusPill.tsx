@@ -1,15 +1,15 @@
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { tones, type Tone } from '@/theme';
 import { AppText } from './AppText';
+import { Box } from './elements/elements';
 import { Icon, type IconName } from './Icon';
 
 type Props = { label: string; tone: Tone; icon?: IconName };
 
-export const StatusPill = memo(function StatusPill({ label, tone, icon }: Props): ReactElement {
+export function StatusPill({ label, tone, icon }: Props): ReactElement {
   return (
-    <View className="max-w-full flex-row items-center">
-      <View
+    <Box className="max-w-full flex-row items-center">
+      <Box
         className="shrink flex-row items-center gap-1 rounded-control px-2.5 py-1"
         style={{ backgroundColor: tones[tone].tint }}
       >
@@ -17,10 +17,10 @@ export const StatusPill = memo(function StatusPill({ label, tone, icon }: Props)
         <AppText variant="caption" tone={tone} className="shrink">
           {label}
         </AppText>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
-});
+}
 
 export function UnsyncedPill(): ReactElement {
   return <StatusPill label="Unsynced" tone="amber" icon="cloud-upload-outline" />;

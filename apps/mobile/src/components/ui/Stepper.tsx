@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { AppText } from './AppText';
+import { Box } from './elements/elements';
 import { Icon } from './Icon';
 
 type Props = {
@@ -15,23 +15,23 @@ export function Stepper({ steps, current }: Props): ReactElement {
     return `h-0.5 flex-1 ${toStep <= current ? 'bg-brand' : 'bg-line'}`;
   };
   return (
-    <View
+    <Box
       accessible
       role="group"
       aria-label={`Step ${current + 1} of ${steps.length}: ${steps[current]?.label ?? ''}`}
       className="flex-row"
     >
       {steps.map(({ label, detail }, index) => (
-        <View key={label} className="flex-1 items-center">
-          <View className="mb-1 w-full flex-row items-center">
-            <View className={track(index)} />
-            <View
+        <Box key={label} className="flex-1 items-center">
+          <Box className="mb-1 w-full flex-row items-center">
+            <Box className={track(index)} />
+            <Box
               className={`h-6 w-6 items-center justify-center rounded-full ${index <= current ? 'bg-brand' : 'bg-line'}`}
             >
               {index <= current && <Icon name="checkmark" size={16} tone="white" />}
-            </View>
-            <View className={track(index + 1)} />
-          </View>
+            </Box>
+            <Box className={track(index + 1)} />
+          </Box>
           <AppText
             variant="caption"
             tone={index <= current ? 'brand' : 'muted'}
@@ -44,8 +44,8 @@ export function Stepper({ steps, current }: Props): ReactElement {
               {detail}
             </AppText>
           ) : null}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from './AppText';
+import { Box } from './elements/elements';
 import type { Figure } from './FigureTiles';
 import { IconDisc } from './IconDisc';
 
@@ -8,11 +9,11 @@ type Props = { title: string; figures: readonly Figure[] };
 
 export function SummaryCard({ title, figures }: Props): ReactElement {
   return (
-    <View className="gap-3 rounded-card bg-brand py-4">
+    <Box className="gap-3 rounded-card bg-brand py-4">
       <AppText variant="strong" tone="white" className="px-4">
         {title}
       </AppText>
-      <View className="flex-row">
+      <Box className="flex-row">
         {figures.map(({ label, value, icon, tone, onPress }, index) => {
           const Cell = onPress ? Pressable : View;
           return (
@@ -34,7 +35,7 @@ export function SummaryCard({ title, figures }: Props): ReactElement {
             </Cell>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { AppText } from './AppText';
+import { Box } from './elements/elements';
 
 type Props = {
   label: string;
@@ -13,7 +14,7 @@ type Props = {
 
 export function SwitchRow({ label, hint, value, onChange, disabled }: Props): ReactElement {
   return (
-    <View className="flex-row items-center gap-3">
+    <Box className="flex-row items-center gap-3">
       {/* The words are a larger target for the same switch. */}
       <Pressable
         accessible={false}
@@ -30,6 +31,6 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: Props): Re
         ) : null}
       </Pressable>
       <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} />
-    </View>
+    </Box>
   );
 }

@@ -7,6 +7,7 @@ export { Card } from './Card';
 export { confirm } from './confirm';
 export { ConfirmHost } from './ConfirmHost';
 export { CopyLine } from './CopyLine';
+export { Box, Tappable } from './elements/elements';
 export { FigureTiles, type Figure, type FigureTile } from './FigureTiles';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -1,15 +1,16 @@
 import { addDays, localDay, localInstant, type Day } from '@crm/domain';
 import { useSyncExternalStore } from 'react';
+import type { Stop } from '@/services/device';
 import { lifecycle } from '@/services/lifecycle';
 
 const today = (): Day => localDay(new Date());
 
-function onNewDay(listener: () => void): () => void {
+function watchMidnight(onDay: () => void): Stop {
   let timer: ReturnType<typeof setTimeout>;
   const check = (): void => {
     clearTimeout(timer);
     timer = setTimeout(check, Date.parse(localInstant(addDays(today(), 1), '00:00')) - Date.now());
-    listener();
+    onDay();
   };
   check();
   // Timers stand still while a phone sleeps.
@@ -17,6 +18,19 @@ function onNewDay(listener: () => void): () => void {
   return () => {
     clearTimeout(timer);
     stopWaking();
+  };
+}
+
+// Every row of a list asks for the day, so they all share one watch.
+const listeners = new Set<() => void>();
+let stopWatching: Stop | undefined;
+
+function onNewDay(listener: () => void): Stop {
+  if (listeners.size === 0) stopWatching = watchMidnight(() => listeners.forEach((tell) => tell()));
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) stopWatching?.();
   };
 }
 

@@ -29,12 +29,17 @@ export function rowOf<T>(table: Table<T>, id: string): T | undefined {
   return shard && Object.hasOwn(shard, id) ? shard[id] : undefined;
 }
 
-const flattened = new WeakMap<Table<unknown>, unknown[]>();
+const listed = new WeakMap<Table<unknown> | Shard<unknown>, unknown[]>();
+
+function rowsIn<T>(shard: Shard<T>): T[] {
+  if (!listed.has(shard)) listed.set(shard, Object.values(shard));
+  return listed.get(shard) as T[];
+}
 
 /** In no particular order. The same array for as long as the table is the same. */
 export function rowsOf<T>(table: Table<T>): readonly T[] {
-  if (!flattened.has(table)) flattened.set(table, table.flatMap(Object.values));
-  return flattened.get(table) as T[];
+  if (!listed.has(table)) listed.set(table, ([] as T[]).concat(...table.map(rowsIn)));
+  return listed.get(table) as T[];
 }
 
 export function withRows<T extends Row>(

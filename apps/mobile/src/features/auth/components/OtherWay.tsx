@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, TextLink, type Action } from '@/components/ui';
+import { AppText, Box, TextLink, type Action } from '@/components/ui';
 
 type Props = Action & { question: string };
 
 export function OtherWay({ question, ...action }: Props): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-x-2">
+    <Box className="flex-row flex-wrap items-center justify-center gap-x-2">
       <AppText variant="detail" tone="muted" className="shrink">
         {question}
       </AppText>
       <TextLink {...action} />
-    </View>
+    </Box>
   );
 }

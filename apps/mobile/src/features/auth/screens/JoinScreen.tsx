@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { WelcomeFrame } from '@/components/layout';
-import { AppText } from '@/components/ui';
+import { AppText, Box } from '@/components/ui';
 import { useSession } from '@/store';
 import { InviteForm } from '../components/InviteForm';
 import { NewDealershipForm } from '../components/NewDealershipForm';
@@ -12,13 +11,13 @@ export function JoinScreen(): ReactElement {
   return (
     <WelcomeFrame title="Join or create a dealership">
       <InviteForm />
-      <View className="flex-row items-center gap-3 py-1">
-        <View className="h-px flex-1 bg-line" />
+      <Box className="flex-row items-center gap-3 py-1">
+        <Box className="h-px flex-1 bg-line" />
         <AppText variant="label" tone="muted">
           or start a new one
         </AppText>
-        <View className="h-px flex-1 bg-line" />
-      </View>
+        <Box className="h-px flex-1 bg-line" />
+      </Box>
       <NewDealershipForm />
       <OtherWay question="Wrong account?" label="Sign out" onPress={() => void session.signOut()} />
     </WelcomeFrame>

@@ -1,10 +1,9 @@
 import { signInSchema } from '@crm/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { TextField } from '@/components/form';
 import { WelcomeFrame } from '@/components/layout';
-import { Notice, Sheet, TextLink } from '@/components/ui';
+import { Box, Notice, Sheet, TextLink } from '@/components/ui';
 import { serverAddress } from '@/services/serverAddress';
 import { useSession, useSessionState } from '@/store';
 import { OtherWay } from '../components/OtherWay';
@@ -32,7 +31,7 @@ export function SignInScreen(): ReactElement {
     <WelcomeFrame title="Welcome back">
       {notice ? <Notice kind="warning" message={notice} /> : null}
       <TextField control={form.control} name="email" label="Email" kind="email" />
-      <View>
+      <Box>
         <TextField
           control={form.control}
           name="password"
@@ -40,12 +39,12 @@ export function SignInScreen(): ReactElement {
           kind="password"
           onSubmitEditing={form.submit}
         />
-        <View className="-mb-2 items-end">
+        <Box className="-mb-2 items-end">
           <TextLink label="Forgot it?" onPress={() => router.push('/reset-password')} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       <SubmitRow label="Sign in" form={form} />
-      <View>
+      <Box>
         <OtherWay question="New here?" label="Sign up" onPress={() => router.push('/sign-up')} />
         {serverAddress.changeable && (
           <OtherWay
@@ -54,7 +53,7 @@ export function SignInScreen(): ReactElement {
             onPress={() => setChangingServer(true)}
           />
         )}
-      </View>
+      </Box>
       <Sheet visible={changingServer} title="Server" onClose={closeSheet}>
         <ServerAddressForm onDone={closeSheet} />
       </Sheet>

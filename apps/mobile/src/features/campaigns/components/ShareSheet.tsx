@@ -1,9 +1,17 @@
 import type { Campaign } from '@crm/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { FieldFrame } from '@/components/form';
-import { AppText, Button, ChoicePills, CopyLine, NothingYet, Notice, Sheet } from '@/components/ui';
+import {
+  AppText,
+  Box,
+  Button,
+  ChoicePills,
+  CopyLine,
+  NothingYet,
+  Notice,
+  Sheet,
+} from '@/components/ui';
 import { useRecordsWhere } from '@/store';
 import { useCampaignShare } from '../hooks/useCampaignShare';
 
@@ -56,17 +64,17 @@ export function ShareSheet({ campaign, customerId, onClose }: Props): ReactEleme
           value={contact.id}
           onChange={setChosenId}
         />
-        <View>
+        <Box>
           {contact.phone && <CopyLine text={contact.phone} />}
           {contact.email && <CopyLine text={contact.email} />}
-        </View>
+        </Box>
       </FieldFrame>
       <FieldFrame label="Message">
-        <View className="rounded-control bg-page p-3">
+        <Box className="rounded-control bg-page p-3">
           <AppText selectable variant="detail">
             {messageFor(contact)}
           </AppText>
-        </View>
+        </Box>
       </FieldFrame>
     </Sheet>
   );

@@ -1,10 +1,9 @@
 import { commands, CUSTOMER_TYPES, type Customer, type CustomerType } from '@crm/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { ChoiceField, NumberField, TextField } from '@/components/form';
 import { goBack, Page } from '@/components/layout';
-import { AppText, Button, Section } from '@/components/ui';
+import { AppText, Box, Button, Section } from '@/components/ui';
 import { RestoredDraft, SHOP_TYPES } from '@/features/directory';
 import { useAccount, useDraftForm, useIsManager } from '@/store';
 import { RepFields, type RepValues } from './RepFields';
@@ -73,14 +72,14 @@ export function CustomerForm({ customer }: Props): ReactElement {
         <AppText variant="detail" tone="muted">
           Check-ins are measured from here. A rep can also set it during a visit.
         </AppText>
-        <View className="flex-row gap-3">
-          <View className="flex-1">
+        <Box className="flex-row gap-3">
+          <Box className="flex-1">
             <NumberField control={control} name="lat" label="Latitude" kind="signed" />
-          </View>
-          <View className="flex-1">
+          </Box>
+          <Box className="flex-1">
             <NumberField control={control} name="lng" label="Longitude" kind="signed" />
-          </View>
-        </View>
+          </Box>
+        </Box>
       </Section>
     </Page>
   );

@@ -1,8 +1,7 @@
 import type { Customer } from '@crm/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { TextLink } from '@/components/ui';
+import { Box, TextLink } from '@/components/ui';
 import type { Selection } from '../hooks/useSelection';
 
 type Props = { shops: readonly Customer[]; selection: Selection };
@@ -10,7 +9,7 @@ type Props = { shops: readonly Customer[]; selection: Selection };
 /** What a manager can do to the list as a whole. */
 export function ListTools({ shops, selection: { ids, choose, end } }: Props): ReactElement {
   return (
-    <View className="-my-2 flex-row flex-wrap justify-between gap-x-3">
+    <Box className="-my-2 flex-row flex-wrap justify-between gap-x-3">
       {ids ? (
         <>
           <TextLink
@@ -25,6 +24,6 @@ export function ListTools({ shops, selection: { ids, choose, end } }: Props): Re
           <TextLink label="Import customers" onPress={() => router.push('/import/customers')} />
         </>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { NothingYet, SkeletonRows, TextLink } from '@/components/ui';
+import { Box, NothingYet, SkeletonRows, TextLink } from '@/components/ui';
 import { useIsManager, useLoaded } from '@/store';
 import type { ShopSearch } from '../hooks/useShopSearch';
 
@@ -21,7 +20,7 @@ export function NoShops({ search }: Props): ReactElement {
     );
   }
   return (
-    <View className="items-center">
+    <Box className="items-center">
       <NothingYet
         icon="people-outline"
         title="No customers yet"
@@ -35,6 +34,6 @@ export function NoShops({ search }: Props): ReactElement {
       {isManager && (
         <TextLink label="Import customers" onPress={() => router.push('/import/customers')} />
       )}
-    </View>
+    </Box>
   );
 }

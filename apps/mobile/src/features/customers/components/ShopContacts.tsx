@@ -1,8 +1,7 @@
 import type { Contact } from '@crm/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Card, IconButton, UnsyncedPill } from '@/components/ui';
+import { AppText, Box, Card, IconButton, UnsyncedPill } from '@/components/ui';
 import { ContactLines } from '@/features/directory';
 import { useRecordsWhere, useUnsynced } from '@/store';
 import { RecordSection } from './RecordSection';
@@ -29,8 +28,8 @@ function ContactCard({ contact }: { contact: Contact }): ReactElement {
   const unsynced = useUnsynced(contact.id);
   return (
     <Card className="py-2 pl-4 pr-2">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
+      <Box className="flex-row items-center gap-2">
+        <Box className="flex-1">
           <AppText variant="strong">{contact.name}</AppText>
           {contact.role ? (
             <AppText variant="detail" tone="muted">
@@ -38,13 +37,13 @@ function ContactCard({ contact }: { contact: Contact }): ReactElement {
             </AppText>
           ) : null}
           {unsynced && <UnsyncedPill />}
-        </View>
+        </Box>
         <IconButton
           icon="create-outline"
           label={`Edit ${contact.name}`}
           onPress={() => router.push(`/contacts/${contact.id}`)}
         />
-      </View>
+      </Box>
       <ContactLines {...contact} />
     </Card>
   );

@@ -1,7 +1,6 @@
 import type { Customer } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Avatar, Card, IconLine } from '@/components/ui';
+import { AppText, Avatar, Box, Card, IconLine } from '@/components/ui';
 import { AddressLine, ContactLines } from '@/features/directory';
 import { useHolderName } from '@/store';
 import { LastVisitLine } from './LastVisitLine';
@@ -13,19 +12,19 @@ export function ShopFacts({ customer }: Props): ReactElement {
   const repName = useHolderName(customer.assignedRepId);
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         <Avatar name={customer.name} size={52} />
-        <View className="flex-1 gap-1">
+        <Box className="flex-1 gap-1">
           <AppText role="heading" variant="heading">
             {customer.name}
           </AppText>
           <ShopPills customer={customer} />
-        </View>
-      </View>
-      <View>
+        </Box>
+      </Box>
+      <Box>
         <AddressLine customer={customer} />
         <ContactLines name={customer.name} phone={customer.phone} />
-      </View>
+      </Box>
       <IconLine icon="pricetag-outline" text={`Account ${customer.accountNo}`} />
       <IconLine icon="person-outline" text={`Rep: ${repName}`} />
       <LastVisitLine customer={customer} />

@@ -1,7 +1,6 @@
 import type { Customer } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { StatusPill, UnsyncedPill } from '@/components/ui';
+import { Box, StatusPill, UnsyncedPill } from '@/components/ui';
 import { ShopTypePill } from '@/features/directory';
 import { useUnsynced } from '@/store';
 
@@ -10,10 +9,10 @@ type Props = { customer: Customer };
 export function ShopPills({ customer }: Props): ReactElement {
   const unsynced = useUnsynced(customer.id);
   return (
-    <View className="max-w-full flex-row flex-wrap gap-1.5">
+    <Box className="max-w-full flex-row flex-wrap gap-1.5">
       <ShopTypePill type={customer.type} />
       {customer.archived && <StatusPill label="Archived" tone="grey" />}
       {unsynced && <UnsyncedPill />}
-    </View>
+    </Box>
   );
 }

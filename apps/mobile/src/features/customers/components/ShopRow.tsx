@@ -1,7 +1,6 @@
 import type { Customer } from '@crm/domain';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText, Avatar, Card, Icon, IconLine } from '@/components/ui';
+import { AppText, Avatar, Box, Card, Icon, IconLine, Tappable } from '@/components/ui';
 import { useHolderName } from '@/store';
 import { LastVisitLine } from './LastVisitLine';
 import { ShopPills } from './ShopPills';
@@ -23,7 +22,7 @@ export const ShopRow = memo(function ShopRow({
   const repName = useHolderName(customer.assignedRepId);
   const choosing = checked !== undefined;
   return (
-    <Pressable
+    <Tappable
       role={choosing ? 'checkbox' : 'button'}
       aria-checked={checked}
       onPress={() => onPress(customer.id)}
@@ -31,19 +30,19 @@ export const ShopRow = memo(function ShopRow({
     >
       <Card className="flex-row items-center gap-3 p-3">
         {choosing ? (
-          <View className="w-touch items-center">
+          <Box className="w-touch items-center">
             <Icon name={checked ? 'checkbox' : 'square-outline'} size={28} tone="brand" />
-          </View>
+          </Box>
         ) : (
           <Avatar name={customer.name} />
         )}
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+        <Box className="flex-1 gap-0.5">
+          <Box className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
             <AppText variant="strong" numberOfLines={2} className="shrink">
               {customer.name}
             </AppText>
             <ShopPills customer={customer} />
-          </View>
+          </Box>
           <IconLine
             icon="location-outline"
             text={customer.address || 'No address'}
@@ -51,8 +50,8 @@ export const ShopRow = memo(function ShopRow({
           />
           <LastVisitLine customer={customer} />
           {showRep && <IconLine icon="person-outline" text={repName} numberOfLines={1} />}
-        </View>
+        </Box>
       </Card>
-    </Pressable>
+    </Tappable>
   );
 });

@@ -1,7 +1,6 @@
 import { LIMITS } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Card } from '@/components/ui';
+import { AppText, Box, Card } from '@/components/ui';
 import type { ImportColumn } from '../constants/importKinds';
 
 type Props = { effect: string; columns: readonly ImportColumn[] };
@@ -13,14 +12,14 @@ export function FileGuide({ effect, columns }: Props): ReactElement {
         A CSV file with these columns
       </AppText>
       {columns.map(({ name, about }) => (
-        <View key={name}>
+        <Box key={name}>
           <AppText variant="label" tone="brand">
             {name}
           </AppText>
           <AppText variant="detail" tone="grey">
             {about}
           </AppText>
-        </View>
+        </Box>
       ))}
       <AppText variant="detail" className="border-t border-line pt-3">
         {effect} A file can have up to {LIMITS.importRows.toLocaleString('en-US')} rows.

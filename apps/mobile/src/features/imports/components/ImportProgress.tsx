@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { AppText, Card } from '@/components/ui';
+import { AppText, Box, Card } from '@/components/ui';
 
 type Props = { fileName: string; sent: number };
 
@@ -12,9 +11,9 @@ export function ImportProgress({ fileName, sent }: Props): ReactElement {
       <AppText variant="strong" aria-live="polite">
         {label}
       </AppText>
-      <View className="h-1">
+      <Box className="h-1">
         <ProgressBar aria-label={label} progress={sent} indeterminate={sent >= 1} />
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import { yearBefore, type CustomerInsights } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Card, NothingYet, Section, SkeletonRows } from '@/components/ui';
+import { AppText, Box, Card, NothingYet, Section, SkeletonRows } from '@/components/ui';
 import { explain } from '@/services/api';
 import { rowOf, useAccountState } from '@/store';
 import { growthText, growthTone, monthName } from '../figureText';
@@ -47,7 +46,7 @@ function FetchedSales({ customerId }: Props): ReactElement {
   if (salesLastYear === 0 && months.every((each) => each.sales === 0)) return <NoSales />;
   return (
     <Card testID="customer-sales" className="gap-3 p-4">
-      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
+      <Box className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
         <FigureCell label={`${monthName(month, 'MMM')} to date`} value={money(sales)} />
         <FigureCell label={monthName(yearBefore(month), 'MMM YYYY')} value={money(salesLastYear)} />
         <FigureCell
@@ -55,7 +54,7 @@ function FetchedSales({ customerId }: Props): ReactElement {
           value={growthText(growthPercent)}
           tone={growthTone(growthPercent)}
         />
-      </View>
+      </Box>
       <MonthBars months={months} />
       <AppText variant="caption" tone="muted" className="text-center">
         12 months to {monthName(month)}

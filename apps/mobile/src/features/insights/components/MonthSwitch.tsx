@@ -1,20 +1,19 @@
 import { addMonths, type Month } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, IconButton } from '@/components/ui';
+import { AppText, Box, IconButton } from '@/components/ui';
 import { monthName } from '../figureText';
 
 type Props = { month: Month; isLast: boolean; note: string; onChange: (month: Month) => void };
 
 export function MonthSwitch({ month, isLast, note, onChange }: Props): ReactElement {
   return (
-    <View className="flex-row items-center">
+    <Box className="flex-row items-center">
       <IconButton
         icon="chevron-back"
         label="Previous month"
         onPress={() => onChange(addMonths(month, -1))}
       />
-      <View className="flex-1 items-center">
+      <Box className="flex-1 items-center">
         <AppText role="heading" variant="heading">
           {monthName(month)}
         </AppText>
@@ -23,13 +22,13 @@ export function MonthSwitch({ month, isLast, note, onChange }: Props): ReactElem
             {note}
           </AppText>
         ) : null}
-      </View>
+      </Box>
       <IconButton
         icon="chevron-forward"
         label="Next month"
         disabled={isLast}
         onPress={() => onChange(addMonths(month, 1))}
       />
-    </View>
+    </Box>
   );
 }

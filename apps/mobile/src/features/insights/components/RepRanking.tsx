@@ -1,7 +1,7 @@
 import type { RepPerformance } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { AppText, Card, type TextTone } from '@/components/ui';
+import { useWindowDimensions } from 'react-native';
+import { AppText, Box, Card, type TextTone } from '@/components/ui';
 import { sizes } from '@/theme';
 import { ageText, growthText, growthTone, percentText } from '../figureText';
 import { useMoney } from '../hooks/useMoney';
@@ -44,22 +44,22 @@ export function RepRanking({ reps }: Props): ReactElement {
 function FoldedRows({ reps }: Props): ReactElement {
   const money = useMoney();
   return (
-    <View role="list">
+    <Box role="list">
       {reps.map((rep, index) => (
-        <View
+        <Box
           key={rep.memberId}
           role="listitem"
           className={`gap-2 py-3 ${index > 0 ? 'border-t border-line' : ''}`}
         >
-          <View className="flex-row justify-between gap-3">
+          <Box className="flex-row justify-between gap-3">
             <AppText variant="strong" className="shrink" numberOfLines={2}>
               {rankedName(rep, index)}
             </AppText>
             <AppText variant="strong" tone="brand" className="shrink-0">
               {money(rep.sales)}
             </AppText>
-          </View>
-          <View className="flex-row flex-wrap gap-y-2">
+          </Box>
+          <Box className="flex-row flex-wrap gap-y-2">
             {COLUMNS.map(({ label, text, tone }) => (
               <FigureCell
                 key={label}
@@ -69,10 +69,10 @@ function FoldedRows({ reps }: Props): ReactElement {
                 className="w-1/3"
               />
             ))}
-          </View>
-        </View>
+          </Box>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -81,8 +81,8 @@ function WideRows({ reps }: Props): ReactElement {
   const columns: Column[] = [{ label: 'Sales', text: (rep) => money(rep.sales) }, ...COLUMNS];
   const cell = (index: number): string => `pl-1 text-right ${index === 0 ? 'w-28' : 'w-[72px]'}`;
   return (
-    <View role="table" aria-label="Reps by sales">
-      <View role="row" className="flex-row items-end py-3">
+    <Box role="table" aria-label="Reps by sales">
+      <Box role="row" className="flex-row items-end py-3">
         <AppText role="columnheader" variant="caption" tone="muted" className="flex-1">
           Rep
         </AppText>
@@ -97,9 +97,9 @@ function WideRows({ reps }: Props): ReactElement {
             {label}
           </AppText>
         ))}
-      </View>
+      </Box>
       {reps.map((rep, rank) => (
-        <View
+        <Box
           key={rep.memberId}
           role="row"
           className="flex-row items-center border-t border-line py-3"
@@ -118,8 +118,8 @@ function WideRows({ reps }: Props): ReactElement {
               {text(rep)}
             </AppText>
           ))}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

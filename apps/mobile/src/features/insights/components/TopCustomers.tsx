@@ -1,9 +1,8 @@
 import type { TopCustomer } from '@crm/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { AppText, Card } from '@/components/ui';
+import { AppText, Box, Card, Tappable } from '@/components/ui';
 import { colors, tones } from '@/theme';
 import { useMoney } from '../hooks/useMoney';
 
@@ -17,26 +16,26 @@ export function TopCustomers({ customers }: Props): ReactElement {
   return (
     <Card testID="top-customers" className="px-4 py-2">
       {customers.map(({ customerId, name, sales }) => (
-        <Pressable
+        <Tappable
           key={customerId}
           role="button"
           aria-label={`${name}: ${money(sales)}`}
           onPress={() => router.push(`/customers/${customerId}`)}
           className="min-h-touch gap-1 py-2 active:opacity-60"
         >
-          <View className="flex-row justify-between gap-3">
+          <Box className="flex-row justify-between gap-3">
             <AppText variant="detail" numberOfLines={1} className="shrink">
               {name}
             </AppText>
             <AppText variant="label" className="shrink-0">
               {money(sales)}
             </AppText>
-          </View>
+          </Box>
           <Svg width="100%" height={BAR.height}>
             <Rect {...BAR} width="100%" fill={tones.grey.tint} />
             <Rect {...BAR} width={`${((sales / highest) * 100).toFixed(1)}%`} fill={colors.brand} />
           </Svg>
-        </Pressable>
+        </Tappable>
       ))}
     </Card>
   );

@@ -1,7 +1,6 @@
 import type { IssueComment } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Card, UnsyncedPill } from '@/components/ui';
+import { AppText, Box, Card, UnsyncedPill } from '@/components/ui';
 import { formatDayTime } from '@/services/format';
 import { useRecord, useUnsynced } from '@/store';
 
@@ -12,7 +11,7 @@ export function CommentCard({ comment }: Props): ReactElement {
   const unsynced = useUnsynced(comment.id);
   return (
     <Card testID="comment" className="gap-1 p-4">
-      <View className="flex-row flex-wrap items-center gap-x-2">
+      <Box className="flex-row flex-wrap items-center gap-x-2">
         <AppText variant="label" className="shrink">
           {author?.displayName}
         </AppText>
@@ -20,7 +19,7 @@ export function CommentCard({ comment }: Props): ReactElement {
           {formatDayTime(comment.createdAt)}
         </AppText>
         {unsynced && <UnsyncedPill />}
-      </View>
+      </Box>
       <AppText selectable>{comment.text}</AppText>
     </Card>
   );

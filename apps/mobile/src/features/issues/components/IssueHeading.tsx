@@ -1,7 +1,6 @@
 import type { Issue } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, IconDisc, StatusPill, UnsyncedPill } from '@/components/ui';
+import { AppText, Box, IconDisc, StatusPill, UnsyncedPill } from '@/components/ui';
 import { PriorityPill } from '@/features/directory';
 import { useUnsynced } from '@/store';
 import { CATEGORY_LOOKS, ISSUE_STATUS_LOOKS } from '../constants/labels';
@@ -13,16 +12,16 @@ export function IssueHeading({ issue }: Props): ReactElement {
   const category = CATEGORY_LOOKS[issue.category];
   const status = ISSUE_STATUS_LOOKS[issue.status];
   return (
-    <View className="flex-row items-center gap-3">
+    <Box className="flex-row items-center gap-3">
       <IconDisc icon={category.icon} tone={status.tone} />
-      <View className="flex-1 gap-1">
+      <Box className="flex-1 gap-1">
         <AppText variant="strong">{category.label}</AppText>
-        <View className="flex-row flex-wrap gap-1.5">
+        <Box className="flex-row flex-wrap gap-1.5">
           <StatusPill {...status} />
           <PriorityPill priority={issue.priority} />
           {unsynced && <UnsyncedPill />}
-        </View>
-      </View>
-    </View>
+        </Box>
+      </Box>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import { commands, type Issue } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Button, confirm } from '@/components/ui';
+import { Box, Button, confirm } from '@/components/ui';
 import { attempt, useAccount } from '@/store';
 import { ISSUE_MOVES, type IssueMove } from '../constants/moves';
 
@@ -27,16 +26,16 @@ export function StatusButtons({ issue }: Props): ReactElement {
   };
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {moves.map((one) => (
-        <View key={one.label} className="grow basis-32">
+        <Box key={one.label} className="grow basis-32">
           <Button
             label={one.label}
             variant={one === moves.at(-1) ? 'primary' : 'secondary'}
             onPress={() => void attempt(() => move(one))}
           />
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

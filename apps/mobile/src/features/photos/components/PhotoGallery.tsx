@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { IconButton, Sheet } from '@/components/ui';
+import { Box, IconButton, Sheet, Tappable } from '@/components/ui';
 import { StoredImage } from './StoredImage';
 
 type Props = { ids: readonly string[]; onRemove?: (id: string) => void };
@@ -11,27 +10,27 @@ export function PhotoGallery({ ids, onRemove }: Props): ReactElement | null {
   if (ids.length === 0) return null;
   const numberOf = (id: string): number => ids.indexOf(id) + 1;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {ids.map((id) => (
-        <View key={id}>
-          <Pressable
+        <Box key={id} className="relative">
+          <Tappable
             role="button"
             aria-label={`Open photo ${numberOf(id)}`}
             onPress={() => setOpenId(id)}
             className="active:opacity-60"
           >
             <StoredImage id={id} label={`Photo ${numberOf(id)}`} className="h-28 w-28" />
-          </Pressable>
+          </Tappable>
           {onRemove && (
-            <View className="absolute right-0 top-0 rounded-bl-control bg-surface opacity-90">
+            <Box className="absolute right-0 top-0 rounded-bl-control bg-surface opacity-90">
               <IconButton
                 icon="close"
                 label={`Remove photo ${numberOf(id)}`}
                 onPress={() => onRemove(id)}
               />
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
       ))}
       {openId && (
         <Sheet
@@ -43,6 +42,6 @@ export function PhotoGallery({ ids, onRemove }: Props): ReactElement | null {
           <StoredImage id={openId} fit="contain" className="mx-gutter mb-gutter flex-1" />
         </Sheet>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,7 @@
 import { LIMITS } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { FieldFrame } from '@/components/form';
-import { Button } from '@/components/ui';
+import { Box, Button } from '@/components/ui';
 import type { PhotoPicking } from '../hooks/usePhotoPicking';
 import { PhotoGallery } from './PhotoGallery';
 
@@ -25,18 +24,18 @@ export function PhotosField({ ids, picking, onRemove, error }: Props): ReactElem
     <FieldFrame label="Photos" hint={picking.preparing ? 'Preparing…' : count} error={error}>
       <PhotoGallery ids={ids} onRemove={onRemove} />
       {room > 0 && (
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           {SOURCES.map(({ source, ...button }) => (
-            <View key={source} className="grow">
+            <Box key={source} className="grow">
               <Button
                 {...button}
                 variant="secondary"
                 disabled={picking.preparing}
                 onPress={() => void picking.pick(source, room)}
               />
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       )}
     </FieldFrame>
   );

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Icon } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { AppText, Box, Icon } from '@/components/ui';
 import { useStoredImage } from '../hooks/useStoredImage';
 
 type Props = {
@@ -21,7 +21,7 @@ export function StoredImage({
 }: Props): ReactElement {
   const { attempt, absence, onLoad, onError } = useStoredImage(id);
   return (
-    <View className={`overflow-hidden rounded-control bg-grey-tint ${className}`}>
+    <Box className={`relative overflow-hidden rounded-control bg-grey-tint ${className}`}>
       {attempt && (
         <Image
           // A phone's image view does not ask again for an address that has failed.
@@ -35,13 +35,13 @@ export function StoredImage({
         />
       )}
       {absence && (
-        <View className="flex-1 items-center justify-center gap-1 bg-grey-tint p-1">
+        <Box className="relative flex-1 items-center justify-center gap-1 bg-grey-tint p-1">
           <Icon name="image-outline" tone="grey" />
           <AppText variant="caption" tone="grey" className="text-center">
             {absence}
           </AppText>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import { VISIT_LEAD_MINUTES } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Button, Card } from '@/components/ui';
+import { AppText, Box, Button, Card } from '@/components/ui';
 import { notifier } from '@/services/notifications';
 import { attempt } from '@/store';
 import {
@@ -21,7 +20,7 @@ export function ReminderOffer(): ReactElement | null {
       <AppText variant="detail">
         Get a reminder {VISIT_LEAD_MINUTES} minutes before each visit, and when a task is due.
       </AppText>
-      <View className="flex-row flex-wrap justify-end gap-2">
+      <Box className="flex-row flex-wrap justify-end gap-2">
         <Button
           variant="text"
           label="Not now"
@@ -32,7 +31,7 @@ export function ReminderOffer(): ReactElement | null {
           label="Turn on reminders"
           onPress={() => void attempt(allowNotifications)}
         />
-      </View>
+      </Box>
     </Card>
   );
 }

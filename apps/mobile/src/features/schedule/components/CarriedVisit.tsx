@@ -2,7 +2,7 @@ import type { Day, Visit } from '@crm/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { AppText } from '@/components/ui';
+import { AppText, Box } from '@/components/ui';
 import { formatDay } from '@/services/format';
 import { shadows } from '@/theme';
 import type { Point } from '../hooks/useVisitDrag';
@@ -29,14 +29,14 @@ export function CarriedVisit({ visit, over, finger }: Props): ReactElement {
       onLayout={(event) => setRoom(event.nativeEvent.layout.width)}
     >
       <Animated.View style={[{ width: WIDTH }, position]}>
-        <View className="rounded-control bg-ink px-3 py-2" style={shadows.floating}>
+        <Box className="rounded-control bg-ink px-3 py-2" style={shadows.floating}>
           <AppText variant="label" tone="white" numberOfLines={1}>
             {visit.customerName}
           </AppText>
           <AppText variant="detail" tone="white">
             {over ? `To ${formatDay(over)}` : 'Drop on a day'}
           </AppText>
-        </View>
+        </Box>
       </Animated.View>
     </View>
   );

@@ -1,8 +1,8 @@
 import type { Day } from '@crm/domain';
 import moment from 'moment';
 import type { ReactElement, Ref } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText } from '@/components/ui';
+import { View } from 'react-native';
+import { AppText, Tappable } from '@/components/ui';
 import { countOf } from '@/services/format';
 import type { WeekDay } from '../hooks/useWeek';
 
@@ -22,7 +22,7 @@ export function DayStrip({ days, today, marked, onPick, ref }: Props): ReactElem
         const isMarked = day === marked;
         const rest = day === today ? 'border-brand' : 'border-surface';
         return (
-          <Pressable
+          <Tappable
             key={day}
             role="button"
             aria-label={`${moment(day).format('ddd D')}, ${countOf(visits.length, 'visit')}`}
@@ -38,7 +38,7 @@ export function DayStrip({ days, today, marked, onPick, ref }: Props): ReactElem
             <AppText variant="caption" tone={isMarked ? 'white' : 'brand'} {...FITTED}>
               {visits.length || '–'}
             </AppText>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -1,8 +1,8 @@
 import type { Visit } from '@crm/domain';
 import { useMemo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import { AppText, Icon } from '@/components/ui';
+import { AppText, Box, Icon, Tappable } from '@/components/ui';
 import { VisitRow } from '@/features/visits';
 import { asCardDrag } from '@/services/cardDrag';
 import type { DragHandlers, Point } from '../hooks/useVisitDrag';
@@ -38,13 +38,13 @@ export function MovableVisit({ visit, showRep, carried, handlers, onAskDay }: Pr
     [visit, handlers],
   );
   return (
-    <View className="-mr-3 flex-row items-center" style={{ opacity: carried ? 0.4 : 1 }}>
+    <Box className="-mr-3 flex-row items-center" style={{ opacity: carried ? 0.4 : 1 }}>
       <GestureDetector gesture={byCard} touchAction="pan-y">
         <View collapsable={false} className="flex-1">
           <VisitRow visit={visit} showRep={showRep} />
         </View>
       </GestureDetector>
-      <View>
+      <Box>
         <GestureDetector gesture={byGrip}>
           <View
             testID={`grip-${visit.id}`}
@@ -54,7 +54,7 @@ export function MovableVisit({ visit, showRep, carried, handlers, onAskDay }: Pr
             <Icon name="reorder-three-outline" size={26} />
           </View>
         </GestureDetector>
-        <Pressable
+        <Tappable
           role="button"
           aria-label={`Move to… (${visit.customerName})`}
           onPress={() => onAskDay(visit)}
@@ -63,8 +63,8 @@ export function MovableVisit({ visit, showRep, carried, handlers, onAskDay }: Pr
           <AppText variant="caption" tone="brand" maxFontSizeMultiplier={1.3}>
             Move to…
           </AppText>
-        </Pressable>
-      </View>
-    </View>
+        </Tappable>
+      </Box>
+    </Box>
   );
 }

@@ -2,10 +2,9 @@ import { LIMITS } from '@crm/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { DateTimeField, FieldFrame, NumberField, TextField } from '@/components/form';
 import { Page } from '@/components/layout';
-import { AppText, Button, Notice } from '@/components/ui';
+import { AppText, Box, Button, Notice } from '@/components/ui';
 import { AssigneeField, CustomerField, RestoredDraft } from '@/features/directory';
 import { useMe, useRecords } from '@/store';
 import { useVisitForm, type VisitStart } from '../hooks/useVisitForm';
@@ -35,14 +34,14 @@ export function VisitForm(start: VisitStart): ReactElement {
       ) : (
         <CustomerField control={control} name="customerId" />
       )}
-      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-        <View className="grow basis-40">
+      <Box className="flex-row flex-wrap gap-x-3 gap-y-4">
+        <Box className="grow basis-40">
           <DateTimeField control={control} name="day" label="Date" mode="date" />
-        </View>
-        <View className="grow basis-40">
+        </Box>
+        <Box className="grow basis-40">
           <DateTimeField control={control} name="time" label="Start time" mode="time" />
-        </View>
-      </View>
+        </Box>
+      </Box>
       <NumberField
         control={control}
         name="durationMin"

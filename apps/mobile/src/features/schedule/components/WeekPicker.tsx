@@ -1,8 +1,7 @@
 import { addDays, mondayOf, type Day } from '@crm/domain';
 import moment from 'moment';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, IconButton, TextLink } from '@/components/ui';
+import { AppText, Box, IconButton, TextLink } from '@/components/ui';
 
 type Props = { monday: Day; today: Day; onPick: (day: Day) => void };
 
@@ -20,13 +19,13 @@ export function WeekPicker({ monday, today, onPick }: Props): ReactElement {
     onPick(next === thisMonday ? today : next);
   };
   return (
-    <View className="-ml-3 grow flex-row items-center">
+    <Box className="-ml-3 grow flex-row items-center">
       <IconButton icon="chevron-back" label="Previous week" onPress={() => step(-7)} />
       <AppText role="heading" aria-live="polite" variant="strong" className="shrink text-center">
         {weekName(monday, today)}
       </AppText>
       <IconButton icon="chevron-forward" label="Next week" onPress={() => step(7)} />
       {monday !== thisMonday && <TextLink label="This week" onPress={() => onPick(today)} />}
-    </View>
+    </Box>
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Page } from '@/components/layout';
-import { LongList, Notice } from '@/components/ui';
+import { Box, LongList, Notice } from '@/components/ui';
 import { RepFilter } from '@/features/directory';
 import { VisitRow } from '@/features/visits';
 import { useIsManager, usePullToRefresh, useToday } from '@/store';
@@ -64,13 +64,13 @@ export function WeekScreen(): ReactElement {
   };
 
   return (
-    <View className="flex-1">
+    <Box className="relative flex-1">
       <Page tab title="Schedule" scroll={false} add={{ label: 'Add visit', onPress: addVisit }}>
-        <View className="gap-1 border-b border-line bg-surface px-1.5 py-2">
-          <View className="flex-row flex-wrap items-center gap-x-2 px-3.5">
+        <Box className="gap-1 border-b border-line bg-surface px-1.5 py-2">
+          <Box className="flex-row flex-wrap items-center gap-x-2 px-3.5">
             <WeekPicker monday={monday} today={today} onPick={pickDay} />
             {isManager && <RepFilter value={repId} onChange={setRepId} />}
-          </View>
+          </Box>
           <DayStrip
             ref={strip}
             days={days}
@@ -78,14 +78,14 @@ export function WeekScreen(): ReactElement {
             marked={carried ? over : chosenDay}
             onPick={pickDay}
           />
-        </View>
+        </Box>
         {older.error ? (
-          <View className="px-gutter pt-3">
+          <Box className="px-gutter pt-3">
             <Notice
               message="Earlier weeks need a connection."
               action={{ label: 'Try again', onPress: older.reload }}
             />
-          </View>
+          </Box>
         ) : null}
         <View ref={frame} collapsable={false} className="flex-1">
           <LongList
@@ -106,6 +106,6 @@ export function WeekScreen(): ReactElement {
       {asking && (
         <MoveToSheet visit={asking} days={days} move={move} onClose={() => setAsking(null)} />
       )}
-    </View>
+    </Box>
   );
 }

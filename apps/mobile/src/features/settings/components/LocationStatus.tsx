@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Card, StatusPill, TextLink } from '@/components/ui';
+import { AppText, Box, Card, StatusPill, TextLink } from '@/components/ui';
 import { LOCATION_SETTINGS_LABEL, openLocationSettings } from '@/services/location';
 import { attempt } from '@/store';
 import { LOCATION_STATUSES } from '../constants/locationStatuses';
@@ -11,20 +10,20 @@ export function LocationStatus(): ReactElement {
   const status = permission && LOCATION_STATUSES[permission];
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <Box className="flex-row flex-wrap items-center justify-between gap-2">
         <AppText variant="strong">Location permission</AppText>
         {status && <StatusPill label={status.label} tone={status.tone} />}
-      </View>
+      </Box>
       <AppText variant="detail" tone="muted">
         {status?.detail ?? 'Checking…'}
       </AppText>
       {status?.fixable && (
-        <View className="-my-2 items-start">
+        <Box className="-my-2 items-start">
           <TextLink
             label={LOCATION_SETTINGS_LABEL}
             onPress={() => void attempt(openLocationSettings)}
           />
-        </View>
+        </Box>
       )}
     </Card>
   );

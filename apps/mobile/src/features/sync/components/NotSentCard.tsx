@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Card, confirm, Notice, TextLink } from '@/components/ui';
+import { AppText, Box, Card, confirm, Notice, TextLink } from '@/components/ui';
 import { copyText } from '@/services/clipboard';
 import { formatDayTime } from '@/services/format';
 import { attempt, useAccount, type QueuedWrite } from '@/store';
@@ -29,7 +28,7 @@ export function NotSentCard({ group, writes }: Props): ReactElement {
     <Card testID="not-sent" className="gap-3 px-4 pb-1 pt-4">
       <Notice kind="error" message={[...messages].join('\n')} />
       {writes.map((write) => (
-        <View key={write.id}>
+        <Box key={write.id}>
           <AppText variant="strong">{describeWrite(write)}</AppText>
           <AppText variant="detail" tone="muted">
             {formatDayTime(write.at)}
@@ -39,13 +38,13 @@ export function NotSentCard({ group, writes }: Props): ReactElement {
               {enteredText(write)}
             </AppText>
           ) : null}
-        </View>
+        </Box>
       ))}
-      <View className="flex-row flex-wrap justify-between gap-x-4 border-t border-line px-2">
+      <Box className="flex-row flex-wrap justify-between gap-x-4 border-t border-line px-2">
         <TextLink label="Retry" onPress={() => void attempt(() => account.retry(group))} />
         <TextLink label="Copy" onPress={() => void copy()} />
         <TextLink label="Discard" tone="red" onPress={() => void discard()} />
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText, Icon } from '@/components/ui';
+import { AppText, Box, Icon, Tappable } from '@/components/ui';
 import { tones } from '@/theme';
 import { useSyncSummary } from '../hooks/useSyncSummary';
 
@@ -9,7 +8,7 @@ import { useSyncSummary } from '../hooks/useSyncSummary';
 export function SyncButton(): ReactElement {
   const { label, icon, tone, count } = useSyncSummary();
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`Sync: ${label}`}
       onPress={() => router.navigate('/sync')}
@@ -18,7 +17,7 @@ export function SyncButton(): ReactElement {
       {count === 0 ? (
         <Icon name={icon} size={24} tone="white" />
       ) : (
-        <View
+        <Box
           className="flex-row items-center gap-1 rounded-full px-2 py-1"
           style={{ backgroundColor: tones[tone].tint }}
         >
@@ -26,8 +25,8 @@ export function SyncButton(): ReactElement {
           <AppText variant="label" tone={tone} maxFontSizeMultiplier={1.3}>
             {count > 99 ? '99+' : count}
           </AppText>
-        </View>
+        </Box>
       )}
-    </Pressable>
+    </Tappable>
   );
 }

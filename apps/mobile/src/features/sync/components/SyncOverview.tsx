@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Card, IconDisc, Notice } from '@/components/ui';
+import { AppText, Box, Card, IconDisc, Notice } from '@/components/ui';
 import { appUpdates } from '@/services/appUpdates';
 import { countOf, formatDayTime, formatTime } from '@/services/format';
 import { useAccountState } from '@/store';
@@ -16,15 +15,15 @@ export function SyncOverview(): ReactElement {
   const trouble = text.trouble ?? photos.trouble;
   return (
     <Card className="gap-3 p-4">
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         <IconDisc icon={icon} tone={tone} size={48} />
-        <View className="flex-1">
+        <Box className="flex-1">
           <AppText variant="heading">{label}</AppText>
           <AppText variant="detail" tone="muted">
             Last sync: {lastSyncAt ? formatDayTime(lastSyncAt) : 'never'}
           </AppText>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {trouble && (
         <Notice
           kind="warning"

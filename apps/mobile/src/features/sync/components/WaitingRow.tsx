@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Card, IconDisc, Notice } from '@/components/ui';
+import { AppText, Box, Card, IconDisc, Notice } from '@/components/ui';
 import { formatDayTime } from '@/services/format';
 import { attempt, isUpload, useAccount, type QueuedWrite } from '@/store';
 import { describeWrite } from '../describeWrite';
@@ -16,15 +15,15 @@ export function WaitingRow({ write, stuck }: Props): ReactElement {
   const setAside = (): void => void attempt(() => account.setAside(write.id));
   return (
     <Card testID="waiting">
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         <IconDisc icon={isUpload(write) ? 'image-outline' : 'cloud-upload-outline'} tone="amber" />
-        <View className="flex-1">
+        <Box className="flex-1">
           <AppText variant="strong">{describeWrite(write)}</AppText>
           <AppText variant="detail" tone="muted">
             {formatDayTime(write.at)}
           </AppText>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {stuck && (
         <Notice
           kind="warning"

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Page } from '@/components/layout';
-import { Button, LongList, NothingYet, Section } from '@/components/ui';
+import { Box, Button, LongList, NothingYet, Section } from '@/components/ui';
 import { useAccount } from '@/store';
 import { NotSentCard } from '../components/NotSentCard';
 import { SyncOverview } from '../components/SyncOverview';
@@ -17,7 +16,7 @@ export function SyncScreen(): ReactElement {
     void sync.now().then(() => setSyncing(false));
   };
   const header = (
-    <View className="gap-4">
+    <Box className="gap-4">
       <SyncOverview />
       {notSent.length > 0 && (
         <Section title="Not sent">
@@ -27,7 +26,7 @@ export function SyncScreen(): ReactElement {
         </Section>
       )}
       <Section title="Waiting to be sent" />
-    </View>
+    </Box>
   );
   return (
     <Page

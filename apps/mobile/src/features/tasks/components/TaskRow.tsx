@@ -1,8 +1,16 @@
 import { isOverdue, type Day, type Task } from '@crm/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { AppText, Card, Icon, IconLine, StatusPill, UnsyncedPill } from '@/components/ui';
+import {
+  AppText,
+  Box,
+  Card,
+  Icon,
+  IconLine,
+  StatusPill,
+  Tappable,
+  UnsyncedPill,
+} from '@/components/ui';
 import { PriorityPill } from '@/features/directory';
 import { formatDay } from '@/services/format';
 import { useHolderName, useMe, useToday, useUnsynced } from '@/store';
@@ -28,7 +36,7 @@ export function TaskRow({ task }: Props): ReactElement {
   const done = task.status === 'done';
   return (
     <Card testID="task-row" className="flex-row">
-      <Pressable
+      <Tappable
         role="checkbox"
         aria-checked={done}
         aria-label={`Done: ${task.title}`}
@@ -40,8 +48,8 @@ export function TaskRow({ task }: Props): ReactElement {
           size={28}
           tone={done ? 'green' : 'muted'}
         />
-      </Pressable>
-      <Pressable
+      </Tappable>
+      <Tappable
         role="button"
         onPress={() => router.push(`/tasks/${task.id}`)}
         className="flex-1 gap-1.5 py-4 pr-4 active:opacity-60"
@@ -53,12 +61,12 @@ export function TaskRow({ task }: Props): ReactElement {
           <IconLine icon="business-outline" text={task.customerName} numberOfLines={1} />
         ) : null}
         {!mine && <IconLine icon="person-outline" text={holder} numberOfLines={1} />}
-        <View className="flex-row flex-wrap gap-1.5">
+        <Box className="flex-row flex-wrap gap-1.5">
           <StatusPill {...timing(task, today)} />
           <PriorityPill priority={task.priority} />
           {unsynced && <UnsyncedPill />}
-        </View>
-      </Pressable>
+        </Box>
+      </Tappable>
     </Card>
   );
 }

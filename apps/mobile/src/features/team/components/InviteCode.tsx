@@ -1,7 +1,6 @@
 import type { Invite } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, CopyLine } from '@/components/ui';
+import { AppText, Box, CopyLine } from '@/components/ui';
 import { ROLE_LABELS } from '@/features/directory';
 import { formatDayTime } from '@/services/format';
 
@@ -9,11 +8,11 @@ type Props = { invite: Invite };
 
 export function InviteCode({ invite }: Props): ReactElement {
   return (
-    <View>
+    <Box>
       <CopyLine code text={invite.code} />
       <AppText variant="detail" tone="muted">
         {ROLE_LABELS[invite.role]} · expires {formatDayTime(invite.expiresAt)}
       </AppText>
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import type { Member } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Avatar, StatusPill } from '@/components/ui';
+import { AppText, Avatar, Box, StatusPill } from '@/components/ui';
 import { ROLE_LABELS } from '@/features/directory';
 import { ROLE_LOOKS } from '../constants/roles';
 
@@ -9,10 +8,10 @@ type Props = { member: Member };
 
 export function MemberHeading({ member }: Props): ReactElement {
   return (
-    <View className="flex-row items-center gap-3">
+    <Box className="flex-row items-center gap-3">
       <Avatar name={member.displayName} />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <Box className="flex-1">
+        <Box className="flex-row flex-wrap items-center justify-between gap-x-2">
           <AppText variant="strong" className="max-w-full">
             {member.displayName}
           </AppText>
@@ -21,11 +20,11 @@ export function MemberHeading({ member }: Props): ReactElement {
           ) : (
             <StatusPill label="Deactivated" tone="red" />
           )}
-        </View>
+        </Box>
         <AppText variant="detail" tone="muted">
           {member.email}
         </AppText>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
-import { NothingYet, Section } from '@/components/ui';
+import { Box, NothingYet, Section } from '@/components/ui';
 import { IssueRow } from '@/features/issues';
 import { TaskRow } from '@/features/tasks';
 import { VisitRow } from '@/features/visits';
@@ -16,9 +15,9 @@ function section<Item extends { id: string }>(
   empty: ComponentProps<typeof NothingYet>,
 ): AgendaRow[] {
   const top = (
-    <View className="pt-2">
+    <Box className="pt-2">
       <Section {...heading}>{items.length === 0 && <NothingYet compact {...empty} />}</Section>
-    </View>
+    </Box>
   );
   return [
     { key: heading.title, kind: 'heading', element: top },

@@ -1,8 +1,7 @@
 import type { Customer } from '@crm/domain';
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Card, Section } from '@/components/ui';
+import type { ReactElement } from 'react';
+import { AppText, Box, Card, Section } from '@/components/ui';
 import { AddressLine, ContactLines } from '@/features/directory';
 import { formatDay } from '@/services/format';
 import { useRecord, useRecordsWhere } from '@/store';
@@ -13,7 +12,7 @@ import { OpenItems } from './OpenItems';
 type Props = { visitId: string; customerId: string };
 
 /** What a rep wants to know before walking in. All of it is on the phone. */
-export const Briefing = memo(function Briefing({ visitId, customerId }: Props): ReactElement {
+export function Briefing({ visitId, customerId }: Props): ReactElement {
   const customer = useRecord('customers', customerId);
   if (!customer) {
     return (
@@ -29,7 +28,7 @@ export const Briefing = memo(function Briefing({ visitId, customerId }: Props): 
       <OpenItems customerId={customerId} />
     </>
   );
-});
+}
 
 function ShopCard({ customer }: { customer: Customer }): ReactElement {
   const mover = useMemberName(customer.pinMovedBy);
@@ -51,13 +50,13 @@ function ShopCard({ customer }: { customer: Customer }): ReactElement {
             ` · Location set by ${mover} on ${formatDay(customer.pinMovedAt)}`}
         </AppText>
         {contacts.map((contact) => (
-          <View key={contact.id} className="border-t border-line pt-3">
+          <Box key={contact.id} className="border-t border-line pt-3">
             <AppText variant="strong">
               {contact.name}
               {contact.role ? <AppText tone="muted"> · {contact.role}</AppText> : null}
             </AppText>
             <ContactLines {...contact} />
-          </View>
+          </Box>
         ))}
       </Card>
     </Section>

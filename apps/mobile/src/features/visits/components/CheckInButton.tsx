@@ -1,7 +1,6 @@
 import type { Visit } from '@crm/domain';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Button } from '@/components/ui';
+import { AppText, Box, Button } from '@/components/ui';
 import { attempt, useAccount, useRecord } from '@/store';
 import { openVisitIn } from '../visiting';
 import { CloseVisitSheet } from './CloseVisitSheet';
@@ -27,7 +26,7 @@ export function CheckInButton({ label, isStarted, start }: Props): ReactElement 
   };
 
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <AppText variant="detail" tone="muted" className="text-center">
         Your location is recorded once, to show how close you are to the shop.
       </AppText>
@@ -41,6 +40,6 @@ export function CheckInButton({ label, isStarted, start }: Props): ReactElement 
           onCheckedOut={press}
         />
       )}
-    </View>
+    </Box>
   );
 }

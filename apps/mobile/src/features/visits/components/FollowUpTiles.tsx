@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActionTiles } from '@/components/ui';
 import { useAccount } from '@/store';
 
 type Props = { visitId: string; customerId: string };
 
-export const FollowUpTiles = memo(function FollowUpTiles(params: Props): ReactElement {
+export function FollowUpTiles(params: Props): ReactElement {
   const { notes } = useAccount();
   const open = (pathname: '/issues/new' | '/tasks/new'): void => {
     void notes.commit();
@@ -28,4 +28,4 @@ export const FollowUpTiles = memo(function FollowUpTiles(params: Props): ReactEl
       ]}
     />
   );
-});
+}

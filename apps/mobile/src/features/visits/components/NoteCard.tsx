@@ -1,7 +1,6 @@
 import type { VisitNote } from '@crm/domain';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Card, StatusPill, TextLink } from '@/components/ui';
+import { AppText, Box, Card, StatusPill, TextLink } from '@/components/ui';
 import { formatDay } from '@/services/format';
 import { OUTCOME_LOOKS } from '../constants/looks';
 import { useMemberName } from '../hooks/useMemberName';
@@ -22,20 +21,20 @@ export function NoteCard({ note, words = [] }: Props): ReactElement {
   const excerpt = excerptOf(whole, words);
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <Box className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <AppText variant="label" tone="muted" className="shrink">
           {formatDay(note.at)} · {author}
         </AppText>
         {note.outcome && <StatusPill {...OUTCOME_LOOKS[note.outcome]} />}
-      </View>
+      </Box>
       <AppText selectable>{unfolded ? whole : excerpt}</AppText>
       {excerpt !== whole && (
-        <View className="-my-3 items-start">
+        <Box className="-my-3 items-start">
           <TextLink
             label={unfolded ? 'Show less' : 'Read more'}
             onPress={() => setUnfoldedId(unfolded ? undefined : note.id)}
           />
-        </View>
+        </Box>
       )}
     </Card>
   );

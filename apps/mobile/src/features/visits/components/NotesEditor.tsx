@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { HeldTextInput } from '@/components/form';
 import { colors, fontFamily, radius, typeScale } from '@/theme';
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
 
 type Props = { visitId: string; stored: string };
 
-export const NotesEditor = memo(function NotesEditor({ visitId, stored }: Props): ReactElement {
+export function NotesEditor({ visitId, stored }: Props): ReactElement {
   const { behind, ...input } = useNotesText(visitId, stored);
   const height = Math.max(MIN_HEIGHT, useWindowDimensions().height * SHARE_OF_SCREEN);
   return (
@@ -42,4 +42,4 @@ export const NotesEditor = memo(function NotesEditor({ visitId, stored }: Props)
       <NotesStatusLine visitId={visitId} held={input.held} behind={behind} />
     </>
   );
-});
+}

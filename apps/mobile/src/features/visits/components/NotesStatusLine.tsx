@@ -1,9 +1,8 @@
 import { characterCount, LIMITS } from '@crm/domain';
 import { router } from 'expo-router';
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { HeldText } from '@/components/form';
-import { AppText, IconLine, type IconName, type TextTone } from '@/components/ui';
+import { AppText, Box, IconLine, type IconName, type TextTone } from '@/components/ui';
 import { countOf } from '@/services/format';
 import { notesStatusIn, useAccountState, type NotesStatus } from '@/store';
 
@@ -39,7 +38,7 @@ export function NotesStatusLine({ visitId, held, behind }: Props): ReactElement 
   const empty = useSyncExternalStore(held.subscribe, () => held.get() === '');
   const status = useAccountState((state) => notesStatusIn(state, visitId));
   return (
-    <View testID="notes-status" className="gap-1">
+    <Box testID="notes-status" className="gap-1">
       <IconLine
         {...LINES[status === 'synced' && empty ? 'empty' : status]}
         onPress={status === 'not_sent' ? () => router.navigate('/sync') : undefined}
@@ -50,7 +49,7 @@ export function NotesStatusLine({ visitId, held, behind }: Props): ReactElement 
         </AppText>
       )}
       <RoomLeft held={held} />
-    </View>
+    </Box>
   );
 }
 

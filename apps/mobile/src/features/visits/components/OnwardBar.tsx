@@ -23,7 +23,7 @@ export function OnwardBar({ visit }: Props): ReactElement {
   const ahead = inTimeOrder(planned.filter(({ scheduledAt }) => scheduledAt >= span.from));
   const nextHere = ahead.find(({ customerId }) => customerId === visit.customerId);
   const nextStop = ahead.find((each) => isScheduledIn(each, span));
-  const goTo = ({ id }: Visit): void => router.replace(`/visits/${id}`);
+  const goTo = ({ id }: Visit): void => router.setParams({ id });
 
   return (
     <>

@@ -1,8 +1,8 @@
 import type { Visit } from '@crm/domain';
-import { memo, useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Button, TextLink } from '@/components/ui';
+import { Box, Button, TextLink } from '@/components/ui';
 import { useAccount } from '@/store';
 import { checkIn } from '../visiting';
 import { CheckInButton } from './CheckInButton';
@@ -13,17 +13,17 @@ import { OnwardBar } from './OnwardBar';
 type Props = { visit: Visit };
 
 /** The rep's main buttons. While a keyboard is up they give their room to the text. */
-export const RepFooter = memo(function RepFooter({ visit }: Props): ReactElement {
+export function RepFooter({ visit }: Props): ReactElement {
   const account = useAccount();
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <>
       {typing && (
-        <View className="-my-3 items-end">
+        <Box className="-my-3 items-end">
           <TextLink label="Done typing" onPress={() => Keyboard.dismiss()} />
-        </View>
+        </Box>
       )}
-      <View className="gap-2" style={{ display: typing ? 'none' : 'flex' }}>
+      <Box className="gap-2" style={{ display: typing ? 'none' : 'flex' }}>
         {visit.status === 'planned' ? (
           <CheckInButton
             label="Check in"
@@ -35,10 +35,10 @@ export const RepFooter = memo(function RepFooter({ visit }: Props): ReactElement
         ) : (
           <OnwardBar visit={visit} />
         )}
-      </View>
+      </Box>
     </>
   );
-});
+}
 
 /** How a manager ends a visit that its rep left in progress. */
 export function ManagerFooter({ visit }: Props): ReactElement {

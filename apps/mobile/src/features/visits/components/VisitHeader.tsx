@@ -1,7 +1,6 @@
 import { commands, type Visit } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Avatar, Card } from '@/components/ui';
+import { AppText, Avatar, Box, Card } from '@/components/ui';
 import { formatDayTime } from '@/services/format';
 import { isWaiting, runs, targetOf, useAccountState } from '@/store';
 import { useRepName } from '../hooks/useMemberName';
@@ -21,17 +20,17 @@ export function VisitHeader({ visit, showRep }: Props): ReactElement {
   const about = [formatDayTime(visit.scheduledAt), showRep && rep, visit.purpose];
   return (
     <Card className="gap-2.5 px-4 py-3">
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         <Avatar name={visit.customerName} />
-        <View className="flex-1">
+        <Box className="flex-1">
           <AppText role="heading" variant="heading">
             {visit.customerName}
           </AppText>
           <AppText variant="detail" tone="muted">
             {about.filter(Boolean).join(' · ')}
           </AppText>
-        </View>
-      </View>
+        </Box>
+      </Box>
       <VisitPills visit={visit} unsynced={unsynced} />
     </Card>
   );

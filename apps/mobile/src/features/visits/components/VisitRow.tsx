@@ -1,7 +1,6 @@
 import type { Visit } from '@crm/domain';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText, Card, Icon, StatusPill } from '@/components/ui';
+import { AppText, Box, Card, Icon, StatusPill } from '@/components/ui';
 import { formatDay, formatTime } from '@/services/format';
 import { useUnsynced } from '@/store';
 import { useLocationWords } from '../hooks/useLocationWords';
@@ -23,15 +22,15 @@ export const VisitRow = memo(function VisitRow({ visit, showDay, showRep }: Prop
       onPress={() => showVisit(visit.id)}
       className="flex-row items-center gap-2 py-3 pl-4 pr-2"
     >
-      <View className="flex-1 gap-1.5">
-        <View className="flex-row items-baseline gap-2">
+      <Box className="flex-1 gap-1.5">
+        <Box className="flex-row items-baseline gap-2">
           <AppText variant="label" tone="brand">
             {time}
           </AppText>
           <AppText variant="strong" numberOfLines={2} className="flex-1">
             {visit.customerName}
           </AppText>
-        </View>
+        </Box>
         {about ? (
           <AppText variant="detail" tone="muted" numberOfLines={showDay && showRep ? 2 : 1}>
             {about}
@@ -40,7 +39,7 @@ export const VisitRow = memo(function VisitRow({ visit, showDay, showRep }: Prop
         <VisitPills visit={visit} unsynced={unsynced}>
           {visit.checkInAt && <LocationPills visit={visit} />}
         </VisitPills>
-      </View>
+      </Box>
       <Icon name="chevron-forward" />
     </Card>
   );

@@ -1,6 +1,6 @@
 import type { Visit } from '@crm/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Page } from '@/components/layout';
 import { Notice } from '@/components/ui';
@@ -66,7 +66,7 @@ function VisitPage({ id }: { id: string }): ReactElement {
 
 type BelowProps = { visit: Visit; gone: boolean };
 
-const BelowTheNotes = memo(function BelowTheNotes({ visit, gone }: BelowProps): ReactElement {
+function BelowTheNotes({ visit, gone }: BelowProps): ReactElement {
   const { id, customerId, status } = visit;
   const customer = useRecord('customers', customerId);
   return (
@@ -77,4 +77,4 @@ const BelowTheNotes = memo(function BelowTheNotes({ visit, gone }: BelowProps): 
       {status === 'planned' && !gone && <PlanTiles visit={visit} />}
     </>
   );
-});
+}

@@ -1,0 +1,39 @@
+/*
+ * React Native's defaults, but for `position: relative`, which would make each element a layer to
+ * paint. `:where` lets any Tailwind class override them.
+ */
+
+:where(.box) {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  min-width: 0;
+  min-height: 0;
+}
+
+:where(.tappable) {
+  align-items: stretch;
+  touch-action: manipulation;
+}
+
+:where(.text-run) {
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(.one-line, .few-lines) {
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+:where(.one-line) {
+  white-space: nowrap;
+}
+
+:where(.few-lines) {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+}
