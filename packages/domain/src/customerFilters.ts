@@ -22,19 +22,32 @@ export const NO_CUSTOMER_FILTERS: CustomerFilters = {
   archived: false,
 };
 
+export interface FilteredCustomers {
+  customers: Customer[];
+  /** How many would be left with that one filter chosen, and the others as they are. */
+  counts: Record<CustomerType | 'anyType' | 'notVisited', number>;
+}
+
 export function filterCustomers(
   customers: readonly Customer[],
   { type, rep, notVisited, archived }: CustomerFilters,
   { today, members }: { today: Day; members: readonly Member[] },
-): Customer[] {
+): FilteredCustomers {
   const recentFrom = localInstant(addDays(today, 1 - NOT_VISITED_DAYS), '00:00');
   const active = new Set<string | null>(members.filter((one) => one.active).map(({ id }) => id));
   const holder = (id: string | null): string | null => (active.has(id) ? id : UNASSIGNED);
-  return customers.filter(
-    (customer) =>
-      customer.archived === archived &&
-      (type === null || customer.type === type) &&
-      (rep === null || holder(customer.assignedRepId) === rep) &&
-      (!notVisited || customer.lastVisitAt === null || customer.lastVisitAt < recentFrom),
-  );
+  const left: Customer[] = [];
+  const counts = { anyType: 0, collision: 0, mechanical: 0, notVisited: 0 };
+  for (const customer of customers) {
+    if (customer.archived !== archived) continue;
+    if (rep !== null && holder(customer.assignedRepId) !== rep) continue;
+    const ofType = type === null || customer.type === type;
+    const overdue = customer.lastVisitAt === null || customer.lastVisitAt < recentFrom;
+    if (ofType && overdue) counts.notVisited++;
+    if (notVisited && !overdue) continue;
+    counts.anyType++;
+    counts[customer.type]++;
+    if (ofType) left.push(customer);
+  }
+  return { customers: left, counts };
 }

@@ -1,8 +1,8 @@
 import type { Contact, Customer } from './records';
 import { searchable } from './searchable';
 
-/** For each customer's id, all that a search looks through. */
-export type CustomerIndex = ReadonlyMap<string, string>;
+/** Each customer, with all that a search looks through. */
+export type CustomerIndex = readonly { customer: Customer; text: string }[];
 
 const PHONE_LIKE = /^[\d\s().+/-]+$/;
 
@@ -41,27 +41,23 @@ export function indexCustomers(
   customers: readonly Customer[],
   contacts: readonly Contact[],
 ): CustomerIndex {
-  const index = new Map(customers.map((customer) => [customer.id, customerText(customer)]));
-  for (const contact of contacts) {
-    const text = index.get(contact.customerId);
-    if (text !== undefined) index.set(contact.customerId, `${text} ${contactText(contact)}`);
-  }
-  return index;
+  const texts = new Map(customers.map((customer) => [customer.id, [customerText(customer)]]));
+  for (const contact of contacts) texts.get(contact.customerId)?.push(contactText(contact));
+  return customers.map((customer) => ({ customer, text: texts.get(customer.id)!.join(' ') }));
 }
 
 /**
  * Those whose name, account number or contacts hold every word typed, in any order, or that have
  * the phone number typed, however either side punctuates it.
  */
-export function searchCustomers(
-  customers: readonly Customer[],
-  index: CustomerIndex,
-  query: string,
-): Customer[] {
+export function searchCustomers(index: CustomerIndex, query: string): Customer[] {
   const words = fold(query).split(/\s+/);
   const digits = PHONE_LIKE.test(query) ? digitsOf(query) : '';
-  return customers.filter(({ id }) => {
-    const text = index.get(id) ?? '';
-    return words.every((word) => text.includes(word)) || (digits !== '' && text.includes(digits));
-  });
+  const found: Customer[] = [];
+  for (const { customer, text } of index) {
+    let held = 0;
+    while (held < words.length && text.includes(words[held]!)) held++;
+    if (held === words.length || (digits !== '' && text.includes(digits))) found.push(customer);
+  }
+  return found;
 }

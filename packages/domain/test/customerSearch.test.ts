@@ -36,8 +36,7 @@ describe('searching customers', () => {
     { customerId: '24/7 Towing', name: 'Zoë Park', phone: '+1 847 555 7788', email: 'zp@tow.test' },
     { customerId: 'out of sight', name: 'Nobody', phone: null, email: null },
   ] as Contact[];
-  const find = (query: string) =>
-    names(searchCustomers(shops, indexCustomers(shops, contacts), query));
+  const find = (query: string) => names(searchCustomers(indexCustomers(shops, contacts), query));
 
   it.each([
     ['MUNOZ', 'Muñoz Auto Body'],
@@ -87,6 +86,12 @@ describe('filtering customers', () => {
     { id: 'riley', active: true },
     { id: 'casey', active: false },
   ] as Member[];
+  const filtered = (filters: Partial<CustomerFilters>) =>
+    filterCustomers(
+      shops,
+      { ...NO_CUSTOMER_FILTERS, ...filters },
+      { today: '2027-01-31', members },
+    );
 
   it.each<[Partial<CustomerFilters>, string[]]>([
     [{}, ['29 days', '30 days', 'no rep', 'rep left']],
@@ -97,7 +102,23 @@ describe('filtering customers', () => {
     [{ notVisited: true, type: 'mechanical', rep: 'riley' }, ['30 days']],
     [{ archived: true }, ['archived']],
   ])('%j leaves %j', (filters, left) => {
-    const all = { ...NO_CUSTOMER_FILTERS, ...filters };
-    expect(names(filterCustomers(shops, all, { today: '2027-01-31', members }))).toEqual(left);
+    expect(names(filtered(filters).customers)).toEqual(left);
+  });
+
+  it.each<Partial<CustomerFilters>>([
+    {},
+    { type: 'mechanical' },
+    { type: 'collision', notVisited: true },
+    { rep: 'riley' },
+    { archived: true },
+  ])('with %j, each count is what choosing that filter would leave', (filters) => {
+    const leftWith = (change: Partial<CustomerFilters>) =>
+      filtered({ ...filters, ...change }).customers.length;
+    expect(filtered(filters).counts).toEqual({
+      anyType: leftWith({ type: null }),
+      collision: leftWith({ type: 'collision' }),
+      mechanical: leftWith({ type: 'mechanical' }),
+      notVisited: leftWith({ notVisited: true }),
+    });
   });
 });

@@ -9,7 +9,7 @@ import { ShopSearchField } from './ShopSearchField';
 type Props = { search: ShopSearch };
 
 export function ShopFilters({ search }: Props): ReactElement {
-  const { filters, changeFilters, countWith } = search;
+  const { filters, changeFilters, counts } = search;
   const isManager = useIsManager();
   const anyArchived = filters.archived || search.all.some((customer) => customer.archived);
   return (
@@ -20,7 +20,7 @@ export function ShopFilters({ search }: Props): ReactElement {
         options={[null, ...CUSTOMER_TYPES].map((type) => ({
           value: type,
           label: type ? SHOP_TYPES[type].label : 'All',
-          count: countWith({ type }),
+          count: counts[type ?? 'anyType'],
         }))}
         value={filters.type}
         onChange={(type) => changeFilters({ type })}
@@ -35,7 +35,7 @@ export function ShopFilters({ search }: Props): ReactElement {
         )}
         <Pill
           label={`Not visited in ${NOT_VISITED_DAYS}+ days`}
-          count={countWith({ notVisited: true })}
+          count={counts.notVisited}
           checked={filters.notVisited}
           onPress={() => changeFilters({ notVisited: !filters.notVisited })}
         />

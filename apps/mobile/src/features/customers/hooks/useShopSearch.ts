@@ -7,6 +7,7 @@ import {
   type Customer,
   type CustomerFilters,
   type CustomerIndex,
+  type FilteredCustomers,
 } from '@crm/domain';
 import { useEffect, useMemo, useState } from 'react';
 import { useRecords, useToday } from '@/store';
@@ -21,8 +22,7 @@ export type ShopSearch = {
   /** Every customer, archived ones too. */
   all: readonly Customer[];
   shops: readonly Customer[];
-  /** How many would show after this change to the filters. */
-  countWith: (change: Partial<CustomerFilters>) => number;
+  counts: FilteredCustomers['counts'];
 };
 
 const INDEX_AFTER_MS = 300;
@@ -50,10 +50,10 @@ export function useShopSearch(): ShopSearch {
   }, [index]);
 
   const found = useMemo(
-    () => (query.trim() ? searchCustomers(all, index(), query) : all),
+    () => (query.trim() ? searchCustomers(index(), query) : all),
     [all, index, query],
   );
-  const shops = useMemo(
+  const { customers: shops, counts } = useMemo(
     () => filterCustomers(found, filters, { today, members }),
     [found, filters, today, members],
   );
@@ -70,7 +70,6 @@ export function useShopSearch(): ShopSearch {
     },
     all,
     shops,
-    countWith: (change) =>
-      filterCustomers(found, { ...filters, ...change }, { today, members }).length,
+    counts,
   };
 }
