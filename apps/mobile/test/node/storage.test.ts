@@ -1,7 +1,7 @@
 import { commands } from '@crm/domain';
 import { describe, expect, test } from 'vitest';
 import { createTeam, serverForFile } from '../../../server/test/harness';
-import { READABLE_BYTES, signedInApp, workOn } from './support';
+import { READABLE_BYTES, signedInApp, workOn, type App } from './support';
 import { repAtWork, titlesOf } from './support/scene';
 import { addTerritory } from './support/territory';
 
@@ -147,6 +147,50 @@ describe('an unreadable queue', () => {
     expect(reopened.state.sync.unreadableWrites).toBe(1);
     expect(phone.disk.dump('/queue/')).toEqual({ [key]: damage(text) });
     expect(titlesOf(await rep.list('/tasks'))).toEqual(['Whole']);
+  });
+});
+
+describe('drafts that cannot be read at launch', () => {
+  async function relaunchUnread(app: App) {
+    await app.account.drafts.flush();
+    app.phone.disk.failsRead = (key) => key.includes('/draft/');
+    const reopened = await app.relaunch();
+    app.phone.disk.failsRead = null;
+    return reopened;
+  }
+
+  test('typing in the same form replaces nothing: each draft comes back in turn', async () => {
+    const { app } = await repAtWork(server);
+    app.account.drafts.set('form/task/new/', { title: 'Earlier' });
+    let running = await relaunchUnread(app);
+    running.account.drafts.set('form/task/new/', { title: 'Later' });
+    await running.account.drafts.flush();
+
+    const offered = [];
+    for (let launch = 0; launch < 3; launch++) {
+      running = await running.relaunch();
+      offered.push(running.account.drafts.get<{ title: string }>('form/task/new/')?.title);
+      await running.account.drafts.clear('form/task/new/');
+    }
+    expect(offered.sort()).toEqual(['Earlier', 'Later', undefined]);
+  });
+
+  test('the unread notes of a visit are merged with those typed since', async () => {
+    const { app, phone, work, visit, rep } = await repAtWork(server);
+    await work.checkIn(visit.id);
+    app.account.notes.type(visit.id, 'Needs four rotors.', '');
+    const reopened = await relaunchUnread(app);
+    phone.goOffline();
+    await phone.advance(1000);
+    reopened.account.notes.type(visit.id, 'Call back Friday.', '');
+    await reopened.account.notes.commit();
+
+    await reopened.relaunch();
+    await phone.reconnect();
+    const { notes } = await rep.get(`/visits/${visit.id}`);
+    expect(notes).toContain('Needs four rotors.');
+    expect(notes).toContain('Call back Friday.');
+    expect(phone.disk.keys('/draft/')).toEqual([]);
   });
 });
 

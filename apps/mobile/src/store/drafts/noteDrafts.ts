@@ -15,6 +15,8 @@ interface NoteDraft {
   text: string;
   /** The text that this edit began from, as far as the stored queue has it. */
   base: string;
+  /** Absent from drafts that version 0.1.0 stored. */
+  typedAt?: number;
 }
 
 type QueueNotes = (visitId: string, input: InputOf<typeof commands.writeNotes>) => Promise<boolean>;
@@ -47,7 +49,8 @@ export class NoteDrafts {
   /** `before` is what the editor held before this keystroke. */
   type(visitId: string, text: string, before: string): void {
     const base = this.draftOf(visitId)?.base ?? before;
-    this.drafts.set(noteDraftName(visitId), { text, base } satisfies NoteDraft);
+    const typedAt = this.scope.device.now();
+    this.drafts.set(noteDraftName(visitId), { text, base, typedAt } satisfies NoteDraft);
     this.commitAfter(QUEUE_AFTER_IDLE_MS);
   }
 
@@ -65,7 +68,11 @@ export class NoteDrafts {
         (write) =>
           targetOf(write) === visitId && !write.refused && runs(write, commands.writeNotes),
       );
-      if (last) this.queued.set(visitId, last.call.body?.notes as string);
+      if (!last) continue;
+      const notes = last.call.body?.notes as string;
+      const { text, typedAt = Infinity } = this.draftOf(visitId)!;
+      // Other text, queued after the draft was typed, is not in it: the two must be merged.
+      if (text === notes || typedAt >= Date.parse(last.at)) this.queued.set(visitId, notes);
     }
     return this.commit();
   }
