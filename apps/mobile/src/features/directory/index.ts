@@ -8,7 +8,6 @@ export { OlderRecords } from './components/OlderRecords';
 export { PriorityPill } from './components/PriorityPill';
 export { RecordMissing } from './components/RecordMissing';
 export { RepFilter } from './components/RepFilter';
-export { RestoredDraft } from './components/RestoredDraft';
 export { ShopTypePill } from './components/ShopTypePill';
 export { PRIORITY_CHOICES } from './constants/priorities';
 export { ROLE_LABELS } from './constants/roles';

@@ -30,6 +30,7 @@ interface DraftFormOptions<Values> {
 export interface DraftForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   submit(): Promise<void>;
+  saving: boolean;
   /** The form opened with text left from an earlier time. */
   restored: boolean;
   /** Drops the draft and returns the form to its initial values. */
@@ -99,5 +100,5 @@ export function useDraftForm<Values extends FieldValues>(
     submitting.current = false;
   };
 
-  return { form, submit, restored, discard };
+  return { form, submit, saving: form.formState.isSubmitting, restored, discard };
 }

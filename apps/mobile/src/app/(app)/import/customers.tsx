@@ -1,6 +1,4 @@
-import type { ReactElement } from 'react';
+import { managersOnly } from '@/features/directory';
 import { ImportScreen } from '@/features/imports';
 
-export default function ImportCustomers(): ReactElement {
-  return <ImportScreen kind="customers" />;
-}
+export default managersOnly(() => <ImportScreen kind="customers" />);

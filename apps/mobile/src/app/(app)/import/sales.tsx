@@ -1,6 +1,4 @@
-import type { ReactElement } from 'react';
+import { managersOnly } from '@/features/directory';
 import { ImportScreen } from '@/features/imports';
 
-export default function ImportSales(): ReactElement {
-  return <ImportScreen kind="sales" />;
-}
+export default managersOnly(() => <ImportScreen kind="sales" />);

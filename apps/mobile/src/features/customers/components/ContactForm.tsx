@@ -1,9 +1,9 @@
 import { commands, type Contact } from '@crm/domain';
 import { useState, type ReactElement } from 'react';
 import { TextField } from '@/components/form';
-import { goBack, Page } from '@/components/layout';
+import { goBack } from '@/components/layout';
 import { AppText, Button, confirm } from '@/components/ui';
-import { RestoredDraft } from '@/features/directory';
+import { DraftPage } from '@/features/directory';
 import { attempt, useAccount, useDraftForm, useRecord } from '@/store';
 
 type Props = { customerId: string; contact?: Contact };
@@ -41,11 +41,7 @@ export function ContactForm({ customerId, contact }: Props): ReactElement {
   };
 
   return (
-    <Page
-      title={contact ? 'Edit contact' : 'New contact'}
-      footer={<Button label="Save" onPress={draft.submit} />}
-    >
-      <RestoredDraft draft={draft} />
+    <DraftPage title={contact ? 'Edit contact' : 'New contact'} draft={draft}>
       <AppText variant="heading">{customer?.name}</AppText>
       <TextField control={control} name="name" label="Name" kind="name" />
       <TextField
@@ -64,6 +60,6 @@ export function ContactForm({ customerId, contact }: Props): ReactElement {
       />
       <TextField control={control} name="email" label="Email" kind="email" />
       {contact && <Button variant="danger" label="Delete contact" onPress={remove} />}
-    </Page>
+    </DraftPage>
   );
 }

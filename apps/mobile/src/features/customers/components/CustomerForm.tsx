@@ -2,9 +2,9 @@ import { commands, CUSTOMER_TYPES, type Customer, type CustomerType } from '@crm
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ChoiceField, NumberField, TextField } from '@/components/form';
-import { goBack, Page } from '@/components/layout';
-import { AppText, Box, Button, Section } from '@/components/ui';
-import { RestoredDraft, SHOP_TYPES } from '@/features/directory';
+import { goBack } from '@/components/layout';
+import { AppText, Box, Section } from '@/components/ui';
+import { DraftPage, SHOP_TYPES } from '@/features/directory';
 import { useAccount, useDraftForm, useIsManager } from '@/store';
 import { RepFields, type RepValues } from './RepFields';
 
@@ -57,11 +57,7 @@ export function CustomerForm({ customer }: Props): ReactElement {
   const { control } = draft.form;
 
   return (
-    <Page
-      title={customer ? 'Edit customer' : 'New customer'}
-      footer={<Button label="Save" onPress={draft.submit} />}
-    >
-      <RestoredDraft draft={draft} />
+    <DraftPage title={customer ? 'Edit customer' : 'New customer'} draft={draft}>
       <TextField control={control} name="name" label="Business name" kind="name" />
       <ChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
       <TextField control={control} name="accountNo" label="Account number" kind="code" />
@@ -81,6 +77,6 @@ export function CustomerForm({ customer }: Props): ReactElement {
           </Box>
         </Box>
       </Section>
-    </Page>
+    </DraftPage>
   );
 }

@@ -2,8 +2,8 @@ import { mayBeAssigned } from '@crm/domain';
 import type { ReactElement } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { PickerField } from '@/components/form';
-import { useMe, useRecord, useRecordsWhere } from '@/store';
-import { ROLE_LABELS } from '../constants/roles';
+import { useMe, useRecord } from '@/store';
+import { useTeamOptions } from '../hooks/useTeamOptions';
 
 type Props<Values extends FieldValues> = {
   control: Control<Values>;
@@ -18,12 +18,6 @@ export function AssigneeField<Values extends FieldValues>({
 }: Props<Values>): ReactElement {
   const me = useMe();
   const customer = useRecord('customers', customerId) ?? null;
-  const options = useRecordsWhere('members', (member) => mayBeAssigned(member, customer, me))
-    .map(({ id, displayName, role }) => ({
-      value: id,
-      label: displayName,
-      detail: ROLE_LABELS[role],
-    }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const options = useTeamOptions((member) => mayBeAssigned(member, customer, me));
   return <PickerField {...field} label="Assignee" options={options} />;
 }

@@ -10,6 +10,9 @@ type Props<Values extends FieldValues> = {
   draft: DraftForm<Values>;
   /** In place of `draft.submit`, for a form that asks a question first. */
   onSave?: () => Promise<void>;
+  saveLabel?: string;
+  /** Something other than saving keeps the form from being saved. */
+  busy?: boolean;
   children: ReactNode;
 };
 
@@ -17,14 +20,18 @@ type Props<Values extends FieldValues> = {
 export function DraftPage<Values extends FieldValues>({
   title,
   draft,
-  onSave = draft.submit,
+  onSave,
+  saveLabel = 'Save',
+  busy = false,
   children,
 }: Props<Values>): ReactElement {
-  const saving = draft.form.formState.isSubmitting;
+  const save = onSave ?? draft.submit;
   return (
     <Page
       title={title}
-      footer={<Button label="Save" loading={saving} onPress={() => void onSave()} />}
+      footer={
+        <Button label={saveLabel} loading={busy || draft.saving} onPress={() => void save()} />
+      }
     >
       <RestoredDraft draft={draft} />
       {children}

@@ -1,11 +1,14 @@
+import type { Member } from '@crm/domain';
 import type { Option } from '@/components/ui';
 import { useRecords } from '@/store';
 import { ROLE_LABELS } from '../constants/roles';
 
-/** The active members by name, for a picker. */
-export function useTeamOptions(): Option[] {
+const isActive = (member: Member): boolean => member.active;
+
+/** The active members by name, for a picker; or those who pass `test`. */
+export function useTeamOptions(test = isActive): Option[] {
   return useRecords('members')
-    .filter((member) => member.active)
+    .filter(test)
     .map(({ id, displayName, role }) => ({
       value: id,
       label: displayName,

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/layout';
-import { Button, LongList, NothingYet, Notice } from '@/components/ui';
-import { useIsManager, useRecords } from '@/store';
+import { Button, LongList, Notice } from '@/components/ui';
+import { useRecords } from '@/store';
 import { FileGuide } from '../components/FileGuide';
 import { ImportProgress } from '../components/ImportProgress';
 import { ImportSummary } from '../components/ImportSummary';
@@ -20,16 +20,7 @@ type Props = { kind: ImportKind };
 export function ImportScreen({ kind }: Props): ReactElement {
   const { title, url, effect, columns, result } = IMPORT_KINDS[kind];
   const { step, chooseFile } = useImport(url);
-  const isManager = useIsManager();
   const hasCustomers = useRecords('customers').length > 0;
-
-  if (!isManager) {
-    return (
-      <Page title={title}>
-        <NothingYet icon="lock-closed-outline" title="Only a manager can import" />
-      </Page>
-    );
-  }
 
   if (step.name === 'done') {
     const footer = (

@@ -2,14 +2,7 @@ import { ISSUE_CATEGORIES } from '@crm/domain';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { ChoiceField, TextField } from '@/components/form';
-import { Page } from '@/components/layout';
-import { Button } from '@/components/ui';
-import {
-  AssigneeField,
-  CustomerField,
-  PRIORITY_CHOICES,
-  RestoredDraft,
-} from '@/features/directory';
+import { AssigneeField, CustomerField, DraftPage, PRIORITY_CHOICES } from '@/features/directory';
 import { PhotosField } from '@/features/photos';
 import { CATEGORY_LOOKS } from '../constants/labels';
 import { useIssueForm, type IssueFormStart } from '../hooks/useIssueForm';
@@ -22,13 +15,12 @@ export function IssueForm(start: IssueFormStart): ReactElement {
   const customerId = useWatch({ control, name: 'customerId' });
   const photos = useController({ control, name: 'photoIds' });
   return (
-    <Page
+    <DraftPage
       title={start.issue ? 'Edit issue' : 'Log issue'}
-      footer={
-        <Button label="Save issue" loading={draft.picking.preparing} onPress={draft.submit} />
-      }
+      draft={draft}
+      saveLabel="Save issue"
+      busy={draft.picking.preparing}
     >
-      <RestoredDraft draft={draft} />
       {!start.issue && (
         <CustomerField control={control} name="customerId" disabled={Boolean(start.visitId)} />
       )}
@@ -48,6 +40,6 @@ export function IssueForm(start: IssueFormStart): ReactElement {
         error={photos.fieldState.error?.message}
       />
       <AssigneeField control={control} name="assigneeId" customerId={customerId} />
-    </Page>
+    </DraftPage>
   );
 }

@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DateTimeField, FieldFrame, NumberField, TextField } from '@/components/form';
-import { Page } from '@/components/layout';
-import { AppText, Box, Button, Notice } from '@/components/ui';
-import { AssigneeField, CustomerField, RestoredDraft } from '@/features/directory';
+import { AppText, Box, Notice } from '@/components/ui';
+import { AssigneeField, CustomerField, DraftPage } from '@/features/directory';
 import { useMe, useRecords } from '@/store';
 import { useVisitForm, type VisitStart } from '../hooks/useVisitForm';
 
@@ -18,11 +17,7 @@ export function VisitForm(start: VisitStart): ReactElement {
   const customerId = useWatch({ control, name: 'customerId' });
 
   return (
-    <Page
-      title={visit ? 'Edit visit' : 'New visit'}
-      footer={<Button label="Save" onPress={draft.submit} />}
-    >
-      <RestoredDraft draft={draft} />
+    <DraftPage title={visit ? 'Edit visit' : 'New visit'} draft={draft}>
       {!visit && !anyCustomer && (
         <Notice
           message="A visit needs a customer, and you have none yet."
@@ -62,6 +57,6 @@ export function VisitForm(start: VisitStart): ReactElement {
           <AppText>{me.displayName}</AppText>
         </FieldFrame>
       )}
-    </Page>
+    </DraftPage>
   );
 }

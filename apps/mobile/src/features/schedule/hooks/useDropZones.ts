@@ -8,9 +8,9 @@ import type { WeekDay } from './useWeek';
 /** A line of the week's list: a day's heading, or one of its visits. */
 export type WeekRow = WeekDay | Visit;
 
-type Box = Point & { width: number; height: number };
+type Area = Point & { width: number; height: number };
 
-const holds = (box: Box, { x, y }: Point): boolean =>
+const holds = (box: Area, { x, y }: Point): boolean =>
   x >= box.x && x < box.x + box.width && y >= box.y && y < box.y + box.height;
 
 export type DropZones = {

@@ -1,14 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField, DateTimeField, TextField } from '@/components/form';
-import { Page } from '@/components/layout';
 import { Button } from '@/components/ui';
-import {
-  AssigneeField,
-  CustomerField,
-  PRIORITY_CHOICES,
-  RestoredDraft,
-} from '@/features/directory';
+import { AssigneeField, CustomerField, DraftPage, PRIORITY_CHOICES } from '@/features/directory';
 import { useToday } from '@/store';
 import { useTaskForm, type TaskFormStart } from '../hooks/useTaskForm';
 import { TaskHeading } from './TaskHeading';
@@ -20,11 +14,7 @@ export function TaskForm(start: TaskFormStart): ReactElement {
   const { control } = draft.form;
   const customerId = useWatch({ control, name: 'customerId' });
   return (
-    <Page
-      title={task ? 'Task' : 'New task'}
-      footer={<Button label="Save task" onPress={draft.submit} />}
-    >
-      <RestoredDraft draft={draft} />
+    <DraftPage title={task ? 'Task' : 'New task'} draft={draft} saveLabel="Save task">
       {task && <TaskHeading task={task} />}
       <TextField control={control} name="title" label="Title" placeholder="What needs doing" />
       <CustomerField control={control} name="customerId" optional disabled={Boolean(visitId)} />
@@ -40,6 +30,6 @@ export function TaskForm(start: TaskFormStart): ReactElement {
       {task && (
         <Button variant="danger" icon="trash-outline" label="Delete task" onPress={draft.remove} />
       )}
-    </Page>
+    </DraftPage>
   );
 }
