@@ -1,12 +1,20 @@
 import type { Page } from '@playwright/test';
-import { button, expect, expectAccessible, signIn, test, type Account } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  signIn,
+  tab,
+  test,
+  textBox,
+  type Account,
+} from './support';
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const pick = (page: Page, name: string) => page.getByRole('radio', { name }).click();
+const choose = (page: Page, name: string) => page.getByRole('radio', { name }).click();
 
 async function openCustomers(page: Page, account: Account) {
   await signIn(page, account);
-  await page.getByRole('tab', { name: 'Customers' }).click();
+  await tab(page, 'Customers').click();
 }
 
 async function expectShops(page: Page, names: string[]) {
@@ -24,7 +32,7 @@ test('check 3: a rep sees the customer assigned to them, and a second rep does n
   await openCustomers(page, manager);
   await expect(button(page, 'Import customers')).toBeVisible();
   await button(page, 'Add your first customer').click();
-  await field(page, 'Latitude').fill('41.8781');
+  await textBox(page, 'Latitude').fill('41.8781');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText([
     'Name is required',
@@ -32,14 +40,14 @@ test('check 3: a rep sees the customer assigned to them, and a second rep does n
     'Account number is required',
   ]);
   await expectAccessible(page);
-  await field(page, 'Business name').fill('Harbor Collision');
-  await pick(page, 'Collision');
-  await field(page, 'Account number').fill('0123');
+  await textBox(page, 'Business name').fill('Harbor Collision');
+  await choose(page, 'Collision');
+  await textBox(page, 'Account number').fill('0123');
   await button(page, /^Assigned rep/).click();
-  await pick(page, 'Riley Stone');
+  await choose(page, 'Riley Stone');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('Give both latitude and longitude, or neither');
-  await field(page, 'Longitude').fill('-87.6298');
+  await textBox(page, 'Longitude').fill('-87.6298');
   await button(page, 'Save').click();
   await expect(page.getByText('Account 0123')).toBeVisible();
   await expect
@@ -79,22 +87,22 @@ test('a manager searches, filters and reassigns several customers with their wor
     await page.getByRole('searchbox').fill(query);
     await expectShops(page, [name]);
   }
-  await pick(page, 'Mechanical (0)');
+  await choose(page, 'Mechanical (0)');
   await button(page, 'Clear search and filters').click();
   await page.getByRole('checkbox', { name: 'Not visited in 30+ days (2)' }).click();
-  await pick(page, 'Mechanical (1)');
+  await choose(page, 'Mechanical (1)');
   await expectShops(page, ['Northside']);
-  await pick(page, 'All');
+  await choose(page, 'All');
   await page.getByRole('checkbox', { name: 'Not visited' }).click();
   await button(page, 'All reps').click();
-  await pick(page, 'Riley Stone');
+  await choose(page, 'Riley Stone');
   await expectShops(page, ['Elm', 'Muñoz']);
 
   await button(page, 'Select to reassign').click();
   await button(page, 'Select all 2').click();
   await button(page, 'Reassign 2 customers').click();
   await button(page, /^Assigned rep/).click();
-  await pick(page, 'Casey Lund');
+  await choose(page, 'Casey Lund');
   await expect(page.getByRole('switch', { name: 'Move planned visits' })).toBeChecked();
   await expectAccessible(page);
   await button(page, 'Reassign').click();
@@ -134,22 +142,22 @@ test('a rep edits a customer and its contacts, offline too', async ({
 
   await context.setOffline(true);
   await button(page, 'Edit').click();
-  await field(page, 'Account number').fill('ab-7');
+  await textBox(page, 'Account number').fill('ab-7');
   await button(page, 'Save').click();
   await expect(page.getByText('Account number ab-7 is already in use')).toBeVisible();
-  await field(page, 'Account number').fill('AB-8');
+  await textBox(page, 'Account number').fill('AB-8');
   await button(page, 'Save').click();
   await expect(page.getByText('Account AB-8')).toBeVisible();
 
   await button(page, 'Add contact').click();
-  await field(page, 'Name').fill('Dana Ortiz');
+  await textBox(page, 'Name').fill('Dana Ortiz');
   await button(page, 'Save').click();
   await expect(page.getByText('A contact needs a phone or an e-mail')).toBeVisible();
   await expectAccessible(page);
-  await field(page, 'Email').fill('dana@example.com');
+  await textBox(page, 'Email').fill('dana@example.com');
   await button(page, 'Save').click();
   await button(page, 'Edit Dana Ortiz').click();
-  await field(page, 'Role').fill('Estimator');
+  await textBox(page, 'Role').fill('Estimator');
   await button(page, 'Save').click();
   await expect(page.getByText('Estimator')).toBeVisible();
   await expectAccessible(page);

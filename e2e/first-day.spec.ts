@@ -1,23 +1,31 @@
 import type { Page } from '@playwright/test';
-import { button, expect, expectAccessible, PASSWORD, pick, radio, signIn, test } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  PASSWORD,
+  pick,
+  radio,
+  signIn,
+  tab,
+  test,
+  textBox,
+} from './support';
 import { notesBox, shown, standAt, tap } from './support/visits';
-
-const box = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 async function signUpAs(page: Page, name: string) {
   const account = { email: `${crypto.randomUUID()}@example.com`, password: PASSWORD };
   await page.goto('/');
   await tap(page, 'Sign up');
-  await box(page, 'Name').fill(name);
-  await box(page, 'Email').fill(account.email);
-  await box(page, 'Password').fill(account.password);
+  await textBox(page, 'Name').fill(name);
+  await textBox(page, 'Email').fill(account.email);
+  await textBox(page, 'Password').fill(account.password);
   await tap(page, 'Create account');
   return account;
 }
 
 async function createDealership(page: Page) {
-  await box(page, 'Dealership name').fill('Lakeside Parts');
+  await textBox(page, 'Dealership name').fill('Lakeside Parts');
   await tap(page, 'Create dealership');
 }
 
@@ -37,7 +45,7 @@ test('check 1: a new user creates a dealership, becomes its manager and finds ev
     Insights: 'No sales data yet — import to begin',
   };
   for (const [tab, text] of Object.entries(emptyStates)) {
-    await openTab(page, tab);
+    await tab(page, tab).click();
     await expect(shown(page, text)).toBeVisible();
   }
   await tap(page, 'Menu');
@@ -51,13 +59,13 @@ test('a wrong password and a missing connection each say so, and keep what was t
   dealership: { rep },
 }) => {
   await page.goto('/customers');
-  await box(page, 'Email').fill(` ${rep.email.toUpperCase()}`);
-  await box(page, 'Password').fill('not the password');
+  await textBox(page, 'Email').fill(` ${rep.email.toUpperCase()}`);
+  await textBox(page, 'Password').fill('not the password');
   await tap(page, 'Sign in');
   await expect(page.getByRole('alert')).toContainText('Wrong e-mail or password');
   await expectAccessible(page);
 
-  await box(page, 'Password').fill(rep.password);
+  await textBox(page, 'Password').fill(rep.password);
   await context.setOffline(true);
   await tap(page, 'Sign in');
   await expect(page.getByRole('alert')).toContainText('Signing in needs a connection');
@@ -84,15 +92,15 @@ test('from sign-up to a finished visit, which is still there after a server rest
 
   const phone = await openDevice();
   await signUpAs(phone, 'Riley Stone');
-  await box(phone, 'Invite code').fill(code);
+  await textBox(phone, 'Invite code').fill(code);
   await tap(phone, 'Join dealership');
   await expect(shown(phone, 'No visits today')).toBeVisible();
 
   await page.goto('/customers');
   await tap(page, 'Add your first customer');
-  await box(page, 'Business name').fill('Harbor Collision');
+  await textBox(page, 'Business name').fill('Harbor Collision');
   await radio(page, 'Collision').click();
-  await box(page, 'Account number').fill('0123');
+  await textBox(page, 'Account number').fill('0123');
   await pick(page, 'Assigned rep', 'Riley Stone');
   await tap(page, 'Save');
   await expect(shown(page, 'Account 0123')).toBeVisible();

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, signIn, test, type Account } from './support';
+import { button, expect, expectAccessible, signIn, tab, test, type Account } from './support';
 
 function monthsAgo(count: number) {
   const now = new Date();
@@ -19,11 +19,11 @@ function importSales(manager: Account, ...rows: string[]) {
   return manager.post('/sales/import', form);
 }
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-
-async function chooseFile(page: Page, content: string, button = 'Choose file') {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
+async function chooseFile(page: Page, content: string, label = 'Choose file') {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, label).click(),
+  ]);
   await chooser.setFiles({
     name: 'export.csv',
     mimeType: 'text/csv',
@@ -42,11 +42,11 @@ test('check 8: a sales import reports 3 imported and 1 rejected, and Insights up
     assignedRepId: null,
   });
   await signIn(page, dealership.manager);
-  await openTab(page, 'Insights');
+  await tab(page, 'Insights').click();
   await expect(page.getByText('No sales data yet — import to begin')).toBeVisible();
   await expectAccessible(page);
 
-  await press(page, 'Import sales');
+  await button(page, 'Import sales').click();
   await chooseFile(page, 'account_no,month\nA1,2025-01');
   await expect(page.getByText('has no amount column')).toBeVisible();
   await expectAccessible(page);
@@ -63,7 +63,7 @@ test('check 8: a sales import reports 3 imported and 1 rejected, and Insights up
   await expect(page.getByTestId('rejected-row')).toHaveText(/Line 4.*Unknown account.*NOPE/);
   await expectAccessible(page);
 
-  await press(page, 'See insights');
+  await button(page, 'See insights').click();
   await expect(page.getByTestId('figure-Sales')).toContainText('$3,500.25');
   await expect(page.getByTestId('top-customers').getByRole('button')).toHaveText([
     /Kiln Way Motors.*\$2,000\.00/,
@@ -87,7 +87,7 @@ test('check 9: growth shows "—" for a customer with no sales last year', async
   const shop = await dealership.createCustomer();
   await importSales(dealership.manager, `${shop.accountNo},${THIS_MONTH},1000`);
   await signIn(page, dealership.rep);
-  await openTab(page, 'Insights');
+  await tab(page, 'Insights').click();
   await expect(page.getByTestId('figure-Sales')).toContainText('$1,000.00');
   await expect(page.getByTestId('figure-Growth').getByText('—', { exact: true })).toBeVisible();
 
@@ -107,29 +107,29 @@ test('a rep’s figures refresh when shown again, and stay readable offline', as
   const shop = await dealership.createCustomer();
   const sales = page.getByTestId('figure-Sales');
   await signIn(page, rep);
-  await openTab(page, 'Insights');
+  await tab(page, 'Insights').click();
   await expect(page.getByText('No sales data yet', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Import sales' })).toBeHidden();
 
-  await openTab(page, 'Today');
+  await tab(page, 'Today').click();
   await manager.patch(`/members/${rep.id}`, { monthlyTarget: 1000 });
   await importSales(manager, `${shop.accountNo},${monthsAgo(1).id},250`);
-  await openTab(page, 'Insights');
+  await tab(page, 'Insights').click();
   await page.getByText(`Show ${monthsAgo(1).name}`).click();
   await expect(sales).toContainText('$250.00');
   await expect(page.getByTestId('figure-Of target')).toContainText('25%');
 
   await importSales(manager, `${shop.accountNo},${THIS_MONTH},640`);
-  await press(page, 'Next month');
+  await button(page, 'Next month').click();
   await expect(sales).toContainText('$640.00');
   await page.evaluate(() => navigator.serviceWorker.ready);
   await context.setOffline(true);
   await page.reload();
   await expect(page.getByText('Updating them needs a connection')).toBeVisible();
   await expect(sales).toContainText('$640.00');
-  await press(page, 'Previous month');
+  await button(page, 'Previous month').click();
   await expect(sales).toContainText('$250.00');
-  await press(page, 'Previous month');
+  await button(page, 'Previous month').click();
   await expect(page.getByText('Loading these figures needs a connection')).toBeVisible();
 
   await context.setOffline(false);
@@ -143,7 +143,7 @@ test('an import needs a connection, and imported customers reach the list', asyn
 }) => {
   const file = 'Account No;Name;Type\n0450;Muñoz Body Shop;Collision\n';
   await signIn(page, dealership.manager);
-  await openTab(page, 'Customers');
+  await tab(page, 'Customers').click();
   await page.getByText('Import customers').first().click();
 
   await context.setOffline(true);
@@ -154,6 +154,6 @@ test('an import needs a connection, and imported customers reach the list', asyn
 
   await chooseFile(page, file);
   await expect(page.getByText('1 imported, 0 rejected')).toBeVisible();
-  await press(page, 'See customers');
+  await button(page, 'See customers').click();
   await expect(page.getByText('Muñoz Body Shop')).toBeVisible();
 });

@@ -1,11 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
-import { button, expect, expectAccessible, signIn, test } from './support';
+import { button, expect, expectAccessible, signIn, tab, test } from './support';
 
 // The clocks there go forward on Sunday 8 March 2099.
 test.use({ timezoneId: 'America/Chicago' });
 const WEDNESDAY_MORNING = '2099-03-04T08:00:00-06:00';
-
-const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
 async function carry(page: Page, to: Locator) {
   const box = (await to.boundingBox())!;
