@@ -59,6 +59,11 @@ test('check 5: a check-in 2 km away warns and stores the distance, and the next 
   await expect(shown(page, /^At the shop$/)).toBeVisible();
   await expectVisit(rep, near.visit).toMatchObject({ checkInDistanceM: 0 });
   expect(locationCalls()).toBe(2);
+
+  // The next stop took the first one's place, in the address and in the way back.
+  await expect(page).toHaveURL(`/visits/${near.visit.id}`);
+  await tap(page, 'Back');
+  await expect(page).toHaveURL('/');
 });
 
 test('check 6: check-out is blocked without an outcome, and then sets the last visit', async ({

@@ -17,7 +17,8 @@ export function formatTime(at: Instant): string {
 }
 
 export function formatDayTime(at: Instant): string {
-  return `${formatDay(at)}, ${formatTime(at)}`;
+  // No line may break between a time and its AM or PM.
+  return `${formatDay(at)}, ${formatTime(at).replace(' ', '\u00a0')}`;
 }
 
 /** "5 minutes ago". A time from another device's faster clock reads as now. */

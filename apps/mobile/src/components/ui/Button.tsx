@@ -12,6 +12,8 @@ const VARIANTS = {
 } as const;
 
 const LARGE_HEIGHT = 56;
+/** What an outline adds, above and below together. */
+const OUTLINE = 2;
 
 const spinner = ({ color }: { color: string }): ReactElement => (
   <ActivityIndicator aria-hidden color={color} />
@@ -41,6 +43,7 @@ export function Button({
   disabled,
   spokenLabel,
 }: Props): ReactElement {
+  const height = (large ? LARGE_HEIGHT : sizes.control) - (variant === 'secondary' ? OUTLINE : 0);
   return (
     <PaperButton
       {...VARIANTS[variant]}
@@ -49,7 +52,7 @@ export function Button({
       onPress={loading ? undefined : () => onPress()}
       accessibilityLabel={spokenLabel ?? label}
       style={{ borderRadius: radius.control, borderColor: colors.line }}
-      contentStyle={{ minHeight: large ? LARGE_HEIGHT : sizes.control }}
+      contentStyle={{ minHeight: height }}
       labelStyle={[large && typeScale.heading, !icon && !loading && { marginHorizontal: 12 }]}
     >
       {label}

@@ -47,7 +47,7 @@ export function NothingYet({ icon, title, hint, action, compact = false }: Props
         </AppText>
       ) : null}
       {action && (
-        <Box className="mt-2 max-w-full">
+        <Box className="mt-2 w-full max-w-xs">
           <Button {...action} />
         </Box>
       )}
