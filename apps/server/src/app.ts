@@ -1,5 +1,5 @@
 import { LIMITS } from '@crm/domain';
-import compress from '@fastify/compress';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { setUpTokens } from './auth/tokens';
 import { openDatabase, type DatabasePlace } from './db/open';
@@ -14,6 +14,14 @@ import { ROUTES } from './routes';
 
 /** For a request to arrive whole: long enough for a photo on one bar of signal. */
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
+
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['br', 'gzip'],
+  globalDecompression: false,
+  // At once, up to a full page of a download. Under load, pages that wait for a thread pile up.
+  syncThreshold: 2_000_000,
+  zlibOptions: { level: 3 },
+};
 
 export interface ServerOptions extends DatabasePlace {
   /** 127.0.0.1 unless given. */
@@ -55,7 +63,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   try {
     app.setErrorHandler(answerError);
     sendSecurityHeaders(app);
-    await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+    await app.register(compress, COMPRESSION);
     const tokens = await setUpTokens(app, db, options.accessTokenSeconds);
     await serveApi(app, { db, tokens, now: () => clock().toISOString() }, ROUTES);
     await serveWeb(app, options.webDir);

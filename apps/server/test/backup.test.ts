@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { copyFile, mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { backUp } from '../src/backup/back-up';
 import { restore } from '../src/backup/restore';
+import { lastMigrationOf } from '../src/db/migrate';
 import { connectToFile, openDatabase, SQLITE_FILE } from '../src/db/open';
 import type { Db } from '../src/db/tables';
 import { clientOf, ON_POSTGRES, PASSWORD, signUp, startTestServer } from './harness';
@@ -142,8 +143,23 @@ test('a database from a newer version is refused untouched', async () => {
 });
 
 // Every later version must open this file as it is.
-test('the database of version 0.1.0 opens whole', async () => {
-  const fixture = (name: string) => fileURLToPath(new URL(`fixtures/${name}`, import.meta.url));
+const fixture = (name: string) => fileURLToPath(new URL(`fixtures/${name}`, import.meta.url));
+
+test('a server started on the database of version 0.1.0 migrates it and keeps every row', async () => {
+  const dataDir = await mkdtemp(join(folder, 'upgraded-'));
+  await copyFile(fixture('0.1.0.sqlite'), join(dataDir, SQLITE_FILE));
+  const old = connectToFile(join(dataDir, SQLITE_FILE));
+  const [before, migratedTo] = [await contentsOf(old), await lastMigrationOf(old)];
+  await old.destroy();
+
+  const db = await openDatabase({ dataDir });
+  onTestFinished(() => db.destroy());
+  expect(await lastMigrationOf(db)).not.toBe(migratedTo);
+  expect(before.visits).not.toEqual([]);
+  expect(await contentsOf(db)).toMatchObject(before);
+});
+
+test('a backup of version 0.1.0 restores whole', async () => {
   const expected = JSON.parse(await readFile(fixture('0.1.0.json'), 'utf8'));
   const server = await serve();
   await restore(server.place, fixture('0.1.0.sqlite'));

@@ -1,6 +1,7 @@
 import { Refusal, type Dealership, type Identity, type Member } from '@crm/domain';
 import { sql } from 'kysely';
 import type { Db, Tables } from '../db/tables';
+import { template } from '../db/template';
 import { toRecord } from '../records/columns';
 
 /** Where a dealership's change feed stands. A restore changes the epoch. */
@@ -35,9 +36,8 @@ export function deactivated(): Refusal {
   return new Refusal(403, { code: 'member_deactivated', message });
 }
 
-/** Runs on every request, so that joining, deactivation and sign-out take effect at once. */
-export async function callerOf(db: Db, sessionId: string): Promise<Caller> {
-  const { rows } = await sql<CallerRow>`
+const selectCaller = template<CallerRow, { sessionId: string }>(
+  ({ sessionId }) => sql`
     select s."userId", u.email,
       m.id, m."dealershipId", m.version, m."authSubject", m."displayName", m.role, m.active,
       m."monthlyTargetCents" as "monthlyTarget", m."lastSyncAt",
@@ -46,7 +46,12 @@ export async function callerOf(db: Db, sessionId: string): Promise<Caller> {
     join users u on u.id = s."userId"
     left join members m on m."authSubject" = s."userId"
     left join dealerships d on d.id = m."dealershipId"
-    where s.id = ${sessionId}`.execute(db);
+    where s.id = ${sessionId}`,
+);
+
+/** Runs on every request, so that joining, deactivation and sign-out take effect at once. */
+export async function callerOf(db: Db, sessionId: string): Promise<Caller> {
+  const rows = await selectCaller(db, { sessionId });
   if (!rows[0]) throw signedOut();
 
   const { userId, name, timeZone, currency, createdAt, dealershipVersion, seq, epoch, ...member } =

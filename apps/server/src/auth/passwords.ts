@@ -1,15 +1,19 @@
 import { hash, verify } from '@node-rs/argon2';
 import type { Db } from '../db/tables';
+import { waitingLine } from '../waiting-line';
+
+// Each hash takes 19 MB while it runs.
+const inTurn = waitingLine(1);
 
 // Keyboards differ in how they compose accented letters.
 const composed = (password: string): string => password.normalize('NFKC');
 
 export function hashPassword(password: string): Promise<string> {
-  return hash(composed(password));
+  return inTurn(() => hash(composed(password)));
 }
 
 export function isPassword(passwordHash: string, password: string): Promise<boolean> {
-  return verify(passwordHash, composed(password));
+  return inTurn(() => verify(passwordHash, composed(password)));
 }
 
 /** Also voids any reset code, and ends every sign-in but `keptSessionId`. */

@@ -1,9 +1,13 @@
 import { Migrator, sql, type Migration } from 'kysely';
 import * as firstRelease from './migrations/0001-first-release';
+import * as visitsByRep from './migrations/0002-visits-by-rep';
 import type { Db } from './tables';
 
 /** Imported by name, since the server ships as one bundle. */
-const MIGRATIONS: Record<string, Migration> = { '0001-first-release': firstRelease };
+const MIGRATIONS: Record<string, Migration> = {
+  '0001-first-release': firstRelease,
+  '0002-visits-by-rep': visitsByRep,
+};
 
 export class NewerDatabase extends Error {
   constructor() {

@@ -12,6 +12,7 @@ import {
   type SqliteDialectConfig,
   type SqliteStatement,
 } from 'kysely';
+import { rowMaker } from './rows';
 
 const CACHED_STATEMENTS = 500;
 
@@ -43,6 +44,17 @@ class ImmediateDialect extends SqliteDialect {
   }
 }
 
+function withQuickRows(statement: BetterSqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const toRow = rowMaker(statement.columns());
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+    all: (parameters) => (statement.raw(true).all(parameters) as unknown[][]).map(toRow),
+  };
+}
+
 /** Kysely prepares a statement for every query, which costs more than running most of ours. */
 function withStatementCache(database: BetterSqlite.Database): SqliteDatabase {
   const statements = new Map<string, SqliteStatement>();
@@ -54,7 +66,7 @@ function withStatementCache(database: BetterSqlite.Database): SqliteDatabase {
       let statement = statements.get(sql);
       if (!statement) {
         if (statements.size >= CACHED_STATEMENTS) statements.clear();
-        statement = database.prepare(sql);
+        statement = withQuickRows(database.prepare(sql));
         statements.set(sql, statement);
       }
       return statement;

@@ -1,13 +1,13 @@
 import { invalid, LIMITS } from '@crm/domain';
-import sharp from 'sharp';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 
-// Each upload is looked at once, so the cache would only hold memory.
-sharp.cache(false);
-
 /** The media type of an acceptable picture, by its content. Only the header is decoded. */
 export async function imageTypeOf(bytes: Buffer): Promise<string> {
+  // Only now: it takes 20 MB, and no other command or call needs it.
+  const { default: sharp } = await import('sharp');
+  // Each upload is looked at once, so the cache would only hold memory.
+  sharp.cache(false);
   const image = await Promise.resolve()
     .then(() => sharp(bytes, { limitInputPixels: false }).metadata())
     .catch(() => undefined);

@@ -1,8 +1,10 @@
 import { conflict, field, parse, Refusal } from '@crm/domain';
 import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 import { object } from 'yup';
 import { digest } from '../auth/tokens';
-import type { Db } from '../db/tables';
+import type { Db, Tables } from '../db/tables';
+import { template } from '../db/template';
 import type { Services } from '../services';
 
 export const idempotencyKey = field.filledText('Idempotency-Key', 200);
@@ -39,6 +41,19 @@ function fingerprintOf({ method, path, body }: SentWrite): string {
   }
 }
 
+type KeyRow = Tables['idempotencyKeys'];
+
+const selectKey = template<Pick<KeyRow, 'fingerprint' | 'memo'>, Pick<KeyRow, 'userId' | 'key'>>(
+  ({ userId, key }) =>
+    sql`select fingerprint, memo from "idempotencyKeys" where "userId" = ${userId} and key = ${key}`,
+);
+
+const insertKey = template<never, KeyRow>(
+  ({ userId, key, fingerprint, memo, createdAt }) => sql`
+    insert into "idempotencyKeys" ("userId", key, fingerprint, memo, "createdAt")
+    values (${userId}, ${key}, ${fingerprint}, ${memo}, ${createdAt})`,
+);
+
 /** The memo stored under the write's key, if it has a key and has run before. */
 export async function earlierRun<Memo>(
   db: Db,
@@ -46,12 +61,7 @@ export async function earlierRun<Memo>(
   sent: SentWrite,
 ): Promise<{ memo: Memo } | undefined> {
   if (sent.key === undefined) return undefined;
-  const stored = await db
-    .selectFrom('idempotencyKeys')
-    .select(['fingerprint', 'memo'])
-    .where('userId', '=', userId)
-    .where('key', '=', sent.key)
-    .executeTakeFirst();
+  const [stored] = await selectKey(db, { userId, key: sent.key });
   if (stored && stored.fingerprint !== fingerprintOf(sent)) {
     throw conflict('key_reused', 'This Idempotency-Key was already used for another request');
   }
@@ -78,10 +88,8 @@ export async function writeOnce<Memo>(
   try {
     return await db.transaction().execute(async (trx) => {
       const memo = await write(trx);
-      await trx
-        .insertInto('idempotencyKeys')
-        .values({ userId, key, fingerprint, memo: JSON.stringify(memo ?? null), createdAt: now() })
-        .execute();
+      const stored = JSON.stringify(memo ?? null);
+      await insertKey(trx, { userId, key, fingerprint, memo: stored, createdAt: now() });
       return memo;
     });
   } catch (error) {

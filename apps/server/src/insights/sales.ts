@@ -10,17 +10,28 @@ import {
   type TopCustomer,
   type Viewer,
 } from '@crm/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/tables';
 import { inSight } from '../records/queries';
+import { salesMonths } from '../records/sales-months';
 
 const TOP_CUSTOMERS = 10;
 
 type Freshness = Pick<Insights, 'latestSalesMonth' | 'lastImportAt'>;
 
+function latestMonthOf(viewer: Viewer): RawBuilder<unknown> {
+  // Asked for as values, as a join could be answered by reading every rep's sales.
+  const sale = sql`select 1 from sales s
+    where s."dealershipId" = c."dealershipId" and s."customerId" = c.id and s.month = sold.month`;
+  const buyer = sql`select 1 from customers c
+    where ${inSight(viewer, 'customers')} and (${sale}) = 1 limit 1`;
+  const seen = viewer.role === 'manager' ? sql`true` : sql`(${buyer}) = 1`;
+  return sql`select max(month) from (${salesMonths(viewer.dealershipId)}) as sold where ${seen}`;
+}
+
 export async function freshnessOf(db: Db, viewer: Viewer): Promise<Freshness> {
   const { rows } = await sql<Freshness>`select
-    (select max(month) from sales where ${inSight(viewer, 'sales')}) as "latestSalesMonth",
+    (${latestMonthOf(viewer)}) as "latestSalesMonth",
     (select max("importedAt") from sales where "dealershipId" = ${viewer.dealershipId}) as "lastImportAt"
   `.execute(db);
   return rows[0] ?? { latestSalesMonth: null, lastImportAt: null };

@@ -18,7 +18,7 @@ import type { Services } from '../services';
 import { addRecord, addRemoval, emptyDelta } from '../sync/delta';
 import { audiencesOf } from '../sync/handover';
 import { openLedger, saveChanges } from './ledger';
-import { answerRead, idIn, visibleRecords } from './queries';
+import { answerOnce, idIn, visibleRecords } from './queries';
 
 /** What is stored with a call's key. It holds no fields, so a repeat can only show what is visible then. */
 interface Memo extends Pick<CallEffect, 'collection' | 'id' | 'status'> {
@@ -58,9 +58,7 @@ export async function performCall(
     const ledger = await openLedger(trx, caller);
     const { actor } = ledger;
     const context = commandContext(services, caller, actor);
-    const effect = await answerLater(runCall(call, context), (read) =>
-      answerRead(trx, dealershipId, read),
-    );
+    const effect = await answerLater(runCall(call, context), answerOnce(trx, dealershipId));
     await saveChanges(ledger, effect.changes);
     ran = { memo: memoOf(effect), viewer: actor, record: effect.record };
     return ran.memo;

@@ -2,25 +2,30 @@ import type { Change, Collection, Member } from '@crm/domain';
 import { sql } from 'kysely';
 import { deactivated, type MemberCaller } from '../auth/caller';
 import type { Db } from '../db/tables';
+import { template, templatesByShape } from '../db/template';
 import { trackFileUses } from '../files/attachments';
 import { stampDependents } from '../sync/dependents';
 import { trackSight } from '../sync/handover';
 import type { Stamp } from '../sync/stamp';
 import { toColumns } from './columns';
-import { answerRead, type Condition } from './queries';
+import { answerRead, columnsEqual } from './queries';
 
 /** A dealership open for writing, for the length of one transaction. */
 export interface Ledger extends Stamp {
   actor: Member;
 }
 
+const raise = template<{ seq: number }, { dealershipId: string }>(
+  ({ dealershipId }) =>
+    sql`update dealerships set seq = seq + 1 where id = ${dealershipId} returning seq`,
+);
+
 /**
  * Every write to a dealership starts here. The row stays locked until the commit, so writes take
  * turns and their numbers become visible in order: a pull can never pass a slow one.
  */
 export async function raiseCounter(trx: Db, dealershipId: string): Promise<Stamp> {
-  const { rows } = await sql<{ seq: number }>`
-    update dealerships set seq = seq + 1 where id = ${dealershipId} returning seq`.execute(trx);
+  const rows = await raise(trx, { dealershipId });
   if (!rows[0]) throw new Error(`There is no dealership ${dealershipId}`);
   return { trx, dealershipId, seq: rows[0].seq };
 }
@@ -36,30 +41,28 @@ export async function openLedger(trx: Db, { member, feed }: MemberCaller): Promi
   return { ...stamp, actor };
 }
 
-async function insertRow(
-  { trx, seq }: Stamp,
-  collection: Collection,
-  record: object,
-): Promise<void> {
-  const columns = { ...toColumns(collection, record), seq };
+const insertRow = templatesByShape((collection: Collection, columns) => {
   const names = sql.join(Object.keys(columns).map((name) => sql.id(name)));
-  await sql`insert into ${sql.id(collection)} (${names}) values (${sql.join(Object.values(columns))})`.execute(
-    trx,
-  );
-}
+  return sql`insert into ${sql.id(collection)} (${names}) values (${sql.join(Object.values(columns))})`;
+});
 
-async function storeRow(stamp: Stamp, { collection, id, before, after }: Change): Promise<void> {
-  if (after && !before) return insertRow(stamp, collection, after);
+const updateRow = templatesByShape((collection: Collection, { dealershipId, id, ...columns }) => {
+  const settings = Object.entries(columns).map(([name, value]) => sql`${sql.id(name)} = ${value}`);
+  const row = columnsEqual({ dealershipId, id });
+  return sql`update ${sql.id(collection)} set ${sql.join(settings)} where ${row}`;
+});
+
+const deleteRow = templatesByShape(
+  (collection: Collection, key) =>
+    sql`delete from ${sql.id(collection)} where ${columnsEqual(key)}`,
+);
+
+function storeRow(stamp: Stamp, { collection, id, before, after }: Change): Promise<unknown> {
   const { trx, dealershipId, seq } = stamp;
-  const row: Condition = sql`"dealershipId" = ${dealershipId} and id = ${id}`;
-  if (!after) {
-    await sql`delete from ${sql.id(collection)} where ${row}`.execute(trx);
-    return;
-  }
-  const settings = Object.entries({ ...toColumns(collection, after, before), seq }).map(
-    ([name, value]) => sql`${sql.id(name)} = ${value}`,
-  );
-  await sql`update ${sql.id(collection)} set ${sql.join(settings)} where ${row}`.execute(trx);
+  if (!after) return deleteRow(trx, collection, { dealershipId, id });
+  const columns = toColumns(collection, after, before);
+  if (!before) return insertRow(trx, collection, { ...columns, seq });
+  return updateRow(trx, collection, { ...columns, seq, dealershipId, id });
 }
 
 /** Stores changes, and everything that the change feed and the files need to know of them. */

@@ -10,6 +10,7 @@ import {
 } from '@crm/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Db } from '../db/tables';
+import { templatesByShape } from '../db/template';
 import { selectionOf, toColumns, toRecord } from './columns';
 
 export type Condition = RawBuilder<SqlBool>;
@@ -20,21 +21,34 @@ export function allOf(conditions: Condition[]): Condition {
   return conditions.length === 0 ? sql`true` : sql`${sql.join(conditions, sql` and `)}`;
 }
 
-/** The rows whose fields have these values. */
-export function fieldsEqual(collection: Collection, fields: object): Condition {
-  const columns = Object.entries(toColumns(collection, fields));
-  if (columns.length !== Object.values(fields).filter((value) => value !== undefined).length) {
+export function columnsEqual(columns: Record<string, unknown>): Condition {
+  return allOf(Object.entries(columns).map(([name, value]) => sql`${sql.id(name)} = ${value}`));
+}
+
+/** A field that is no column must not be dropped from a condition without a word. */
+function everyColumnOf(collection: Collection, fields: object): Record<string, unknown> {
+  const columns = toColumns(collection, fields);
+  const given = Object.values(fields).filter((value) => value !== undefined);
+  if (Object.keys(columns).length !== given.length) {
     throw new Error(`Not all of ${Object.keys(fields).join(', ')} are columns of ${collection}`);
   }
-  return allOf(columns.map(([name, value]) => sql`${sql.id(name)} = ${value}`));
+  return columns;
+}
+
+/** The rows whose fields have these values. */
+export function fieldsEqual(collection: Collection, fields: object): Condition {
+  return columnsEqual(everyColumnOf(collection, fields));
 }
 
 export function idIn(ids: readonly string[]): Condition {
   return sql`id in (${sql.join(ids)})`;
 }
 
-/** The domain's SIGHT as SQL, on the collection's own table. All that a member reads passes here. */
-export function inSight(viewer: Viewer, collection: Collection): Condition {
+/**
+ * The domain's SIGHT as SQL, on the collection's own table. All that a member reads passes here.
+ * A query for one parent's rows can give its `parentId`, to spare looking through the others.
+ */
+export function inSight(viewer: Viewer, collection: Collection, parentId?: string): Condition {
   const { everyone, owner, through, personal, hiddenBy } = SIGHT[collection];
   const needed: Condition[] = [sql`"dealershipId" = ${viewer.dealershipId}`];
   if (hiddenBy) needed.push(sql`${sql.id(hiddenBy)} = 0`);
@@ -43,7 +57,8 @@ export function inSight(viewer: Viewer, collection: Collection): Condition {
   const ways: Condition[] = [];
   if (owner) ways.push(sql`${sql.id(owner)} = ${viewer.id}`);
   if (through) {
-    const parents = sql`select id from ${sql.id(through.collection)} where ${inSight(viewer, through.collection)}`;
+    const seen = [inSight(viewer, through.collection), ...(parentId ? [idIn([parentId])] : [])];
+    const parents = sql`select id from ${sql.id(through.collection)} where ${allOf(seen)}`;
     ways.push(sql`${sql.id(through.field)} in (${parents})`);
   }
   if (ways.length === 1) return allOf([...needed, ...ways]);
@@ -70,14 +85,12 @@ interface Clauses {
   tail?: RawBuilder<unknown>;
 }
 
-async function selectRecords<C extends Collection>(
-  db: Db,
-  collection: C,
+function selectRecords(
+  collection: Collection,
   condition: Condition,
   { also = NOTHING, tail = NOTHING }: Clauses,
-): Promise<Records[C][]> {
-  const query = sql<object>`select ${selectionOf(collection)}${also} from ${sql.id(collection)} where ${condition} ${tail}`;
-  return (await query.execute(db)).rows.map((row) => toRecord(collection, row));
+): RawBuilder<object> {
+  return sql`select ${selectionOf(collection)}${also} from ${sql.id(collection)} where ${condition} ${tail}`;
 }
 
 /** The records that meet `condition` and that the viewer may see, as they may see them. */
@@ -86,11 +99,11 @@ export async function visibleRecords<C extends Collection>(
   viewer: Viewer,
   collection: C,
   condition: Condition,
-  clauses: Clauses = {},
+  clauses: Clauses & { parentId?: string } = {},
 ): Promise<Records[C][]> {
-  const visible: Condition = sql`${inSight(viewer, collection)} and (${condition})`;
-  const records = await selectRecords(db, collection, visible, clauses);
-  return records.map((record) => asSeenBy(viewer, collection, record));
+  const visible: Condition = sql`${inSight(viewer, collection, clauses.parentId)} and (${condition})`;
+  const { rows } = await selectRecords(collection, visible, clauses).execute(db);
+  return rows.map((row) => asSeenBy(viewer, collection, toRecord(collection, row)));
 }
 
 /** Refuses alike whether the record is missing, another rep's or another dealership's. */
@@ -105,14 +118,36 @@ export async function visibleRecord<C extends Collection>(
   return record;
 }
 
+const selectEqual = templatesByShape<object, Collection>((collection, { limit, ...columns }) =>
+  selectRecords(collection, columnsEqual(columns), {
+    tail: limit === undefined ? undefined : sql`limit ${limit}`,
+  }),
+);
+
 /** Answers a rule's read from the whole dealership. Never for showing to a caller. */
-export function answerRead(
+export async function answerRead(
   db: Db,
   dealershipId: string,
   { collection, where, limit }: Read,
 ): Promise<StoredRecord[]> {
-  const condition = fieldsEqual(collection, { ...where, dealershipId });
-  return selectRecords(db, collection, condition, {
-    tail: limit === undefined ? undefined : sql`limit ${limit}`,
-  });
+  const columns = everyColumnOf(collection, { ...where, dealershipId });
+  const rows = await selectEqual(
+    db,
+    collection,
+    limit === undefined ? columns : { ...columns, limit },
+  );
+  return rows.map((row) => toRecord(collection, row));
+}
+
+export type Answer = (read: Read) => Promise<StoredRecord[]>;
+
+/** Asks the database each thing once. Good while the dealership is locked and nothing is stored. */
+export function answerOnce(trx: Db, dealershipId: string): Answer {
+  const answers = new Map<string, Promise<StoredRecord[]>>();
+  return (read) => {
+    const question = JSON.stringify(read);
+    const answer = answers.get(question) ?? answerRead(trx, dealershipId, read);
+    answers.set(question, answer);
+    return answer;
+  };
 }

@@ -1,4 +1,4 @@
-import { COLLECTION_PATHS, COLLECTIONS, field, type Collection } from '@crm/domain';
+import { COLLECTION_PATHS, COLLECTIONS, field, SIGHT, type Collection } from '@crm/domain';
 import { sql } from 'kysely';
 import { object } from 'yup';
 import { listPage, pagingFields } from '../http/paging';
@@ -6,9 +6,11 @@ import { route, type Route } from '../http/route';
 import { fieldOf } from './columns';
 import { LISTINGS } from './listings';
 import { allOf, fieldsEqual, foundThroughParents, visibleRecord, visibleRecords } from './queries';
+import { salesMonths } from './sales-months';
 
 function listRoute(collection: Collection): Route {
   const { plural, sortedBy, filters, bound } = LISTINGS[collection];
+  const { through } = SIGHT[collection];
   const indexed = sql.id(sortedBy);
   const unindexed = sql`${indexed} || ''`;
   return route({
@@ -25,6 +27,10 @@ function listRoute(collection: Collection): Route {
     handle({ services, caller, query: { limit, cursor, order, from, to, ...equal } }) {
       const sorted = foundThroughParents(caller.member, collection) ? unindexed : indexed;
       const wanted = [fieldsEqual(collection, equal)];
+      const parentId = through && (fieldOf(equal, through.field) as string | undefined);
+      if (collection === 'sales' && parentId) {
+        wanted.push(sql`month in (${salesMonths(caller.dealership.id)})`);
+      }
       if (from) wanted.push(sql`${sorted} >= ${from}`);
       if (to) wanted.push(sql`${sorted} < ${to}`);
       return listPage(
@@ -35,6 +41,7 @@ function listRoute(collection: Collection): Route {
           fetch: (onPage, tail) =>
             visibleRecords(services.db, caller.member, collection, allOf([...wanted, onPage]), {
               tail,
+              parentId,
             }),
           placeOf: (record) => [fieldOf(record, sortedBy) as string, record.id],
         },

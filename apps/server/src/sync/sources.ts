@@ -28,6 +28,7 @@ export interface SourceRequest {
   since: number;
   after: Place | undefined;
   limit: number;
+  unchanged: Collection[];
 }
 
 /**
@@ -49,20 +50,23 @@ const removals: Source = async ({ db, viewer, since, after, limit }, delta) => {
 };
 
 function records(collection: Exclude<SyncedCollection, 'recentNotes'>): Source {
-  return async ({ db, viewer, now, since, after, limit }, delta) => {
+  return async ({ db, viewer, now, since, after, limit, unchanged }, delta) => {
+    if (unchanged.includes(collection)) return [];
     // No index matches `+seq`.
     const seq = foundThroughParents(viewer, collection) ? sql`+seq` : sql`seq`;
     const wanted: Condition[] = [
-      since === BEGINNING ? inWindow(collection, viewer.dealershipId, now) : sql`${seq} > ${since}`,
+      since === BEGINNING ? inWindow(collection, viewer.dealershipId, now) : sql`seq > ${since}`,
     ];
     if (after) wanted.push(sql`(${seq}, id) > (${after.seq}, ${after.id})`);
     const found = await visibleRecords(db, viewer, collection, allOf(wanted), {
       also: sql`, seq`,
       tail: sql`order by ${seq}, id limit ${limit}`,
     });
-    return (found as unknown as Place[]).map(({ seq, ...record }) => {
-      addRecord(delta, collection, record);
-      return { seq, id: record.id };
+    return (found as unknown as Place[]).map((record) => {
+      const place = { seq: record.seq, id: record.id };
+      // Left out of the JSON all the same, and far cheaper than a copy without it.
+      addRecord(delta, collection, Object.assign(record, { seq: undefined }));
+      return place;
     });
   };
 }
