@@ -1,25 +1,25 @@
-import { randomUUID } from 'node:crypto';
 import {
   accountKey,
   answerLater,
   callFor,
+  COLLECTION_PATHS,
   commands,
   forbidden,
   readWhere,
   Refusal,
   runCall,
+  type Call,
+  type CallEffect,
   type Change,
   type Context,
   type ImportResult,
   type Member,
-  type Read,
   type Reading,
-  type StoredRecord,
 } from '@crm/domain';
 import type { MemberCaller } from '../auth/caller';
 import { commandContext } from '../records/calls';
-import { openLedger, saveChanges, type Ledger } from '../records/ledger';
-import { answerRead } from '../records/queries';
+import { insertAll, openLedger, saveChanges, type Ledger } from '../records/ledger';
+import { answerRead, type Answer } from '../records/queries';
 import type { Services } from '../services';
 import {
   contactInput,
@@ -28,10 +28,16 @@ import {
   readCustomerFile,
   type AccountRows,
 } from './customer-rows';
+import { readAhead } from './read-ahead';
 import { importResult, type ImportCounts } from './rejections';
 import { Turn } from './turns';
 
-type Answer = (read: Read) => Promise<StoredRecord[]>;
+const MOST_READ_AHEAD = 200;
+
+/** Leaves the id to the server, which spares asking whether it is free. */
+function creation(collection: 'customers' | 'contacts', body: Call['body']): Call {
+  return { method: 'POST', path: COLLECTION_PATHS[collection], body };
+}
 
 function* addOrEditCustomer(
   { accountNo, cells }: AccountRows,
@@ -42,23 +48,24 @@ function* addOrEditCustomer(
   const [known] = yield* readWhere('customers', { accountKey: accountKey(accountNo) });
   const call = known
     ? callFor(commands.editCustomer, known.id, input)
-    : callFor(commands.createCustomer, randomUUID(), { ...input, accountNo });
+    : creation('customers', { ...input, accountNo });
   return yield* runCall(call, context);
 }
 
 /** A contact is known by its name within the customer. */
 function* addOrEditContacts(
   { contacts }: AccountRows,
-  customerId: string,
+  { id: customerId, status }: CallEffect,
   context: Context,
 ): Reading<Change[]> {
   const changes: Change[] = [];
-  const stored = contacts.size > 0 ? yield* readWhere('contacts', { customerId }) : [];
+  const stored =
+    contacts.size > 0 && status !== 201 ? yield* readWhere('contacts', { customerId }) : [];
   for (const [name, cells] of contacts) {
     const known = stored.find((contact) => nameKey(contact.name) === name);
     const call = known
       ? callFor(commands.editContact, known.id, contactInput(cells))
-      : callFor(commands.addContact, randomUUID(), { ...contactInput(cells), customerId });
+      : creation('contacts', { ...contactInput(cells), customerId });
     try {
       changes.push(...(yield* runCall(call, context)).changes);
     } catch (error) {
@@ -73,27 +80,22 @@ function reasonOf({ body }: Refusal): string {
   return Object.values(body.fields ?? { body: body.message }).join('. ');
 }
 
-/** Stores all that the account's rows say or, if a command refuses any of it, nothing. */
-async function importAccount(
-  ledger: Ledger,
+/** All that the account's rows change or, if a command refuses any of it, that refusal thrown. */
+async function judgeAccount(
   account: AccountRows,
   members: readonly Member[],
   context: Context,
-): Promise<keyof ImportCounts> {
-  const fromDatabase: Answer = (read) => answerRead(ledger.trx, ledger.dealershipId, read);
-  const customer = await answerLater(addOrEditCustomer(account, members, context), fromDatabase);
+  answer: Answer,
+): Promise<{ outcome: keyof ImportCounts; changes: Change[] }> {
+  const customer = await answerLater(addOrEditCustomer(account, members, context), answer);
   // The contact commands must see the customer, which is not stored yet.
   const withCustomer: Answer = async (read) =>
-    read.where.id === customer.id && customer.record ? [customer.record] : fromDatabase(read);
-  const contacts = await answerLater(
-    addOrEditContacts(account, customer.id, context),
-    withCustomer,
-  );
+    read.where.id === customer.id && customer.record ? [customer.record] : answer(read);
+  const contacts = await answerLater(addOrEditContacts(account, customer, context), withCustomer);
 
   const changes = [...customer.changes, ...contacts];
-  await saveChanges(ledger, changes);
-  if (customer.status === 201) return 'added';
-  return changes.length > 0 ? 'updated' : 'unchanged';
+  if (customer.status === 201) return { outcome: 'added', changes };
+  return { outcome: changes.length > 0 ? 'updated' : 'unchanged', changes };
 }
 
 /**
@@ -111,15 +113,39 @@ export async function importCustomers(
   const counts: ImportCounts = { added: 0, updated: 0, unchanged: 0, repeated: 0 };
   const waiting = accounts.reverse();
   const turn = new Turn();
+  let doneLastTurn = 1;
 
-  async function importNext(ledger: Ledger, account: AccountRows): Promise<void> {
-    try {
-      const context = commandContext(services, caller, ledger.actor);
-      counts[await importAccount(ledger, account, members, context)]++;
-      counts.repeated += account.lines.length - 1;
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      for (const line of account.lines) rejectedRows.push({ line, reason: `${reasonOf(error)}.` });
+  async function importForOneTurn(ledger: Ledger): Promise<void> {
+    const context = commandContext(services, caller, ledger.actor);
+    const next = waiting.slice(-Math.min(MOST_READ_AHEAD, 2 * doneLastTurn)).reverse();
+    const answer = await readAhead(ledger, next);
+    // The turn starts over, or a slow database would leave time for one account in each.
+    turn.restart();
+    const additions: Change[] = [];
+    doneLastTurn = 0;
+    for (const account of next) {
+      waiting.pop();
+      doneLastTurn++;
+      try {
+        const { outcome, changes } = await judgeAccount(account, members, context, answer);
+        if (outcome === 'added') additions.push(...changes);
+        else await saveChanges(ledger, changes);
+        counts[outcome]++;
+        counts.repeated += account.lines.length - 1;
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        const reason = `${reasonOf(error)}.`;
+        for (const line of account.lines) rejectedRows.push({ line, reason });
+      }
+      if (turn.isOver) break;
+    }
+    for (const collection of new Set(additions.map((change) => change.collection))) {
+      const added = additions.filter((change) => change.collection === collection);
+      await insertAll(
+        ledger,
+        collection,
+        added.map(({ after }) => after!),
+      );
     }
   }
 
@@ -128,10 +154,7 @@ export async function importCustomers(
     await services.db.transaction().execute(async (trx) => {
       const ledger = await openLedger(trx, caller);
       if (ledger.actor.role !== 'manager') throw forbidden('Only a manager can import customers');
-      for (let account = waiting.pop(); account; account = waiting.pop()) {
-        await importNext(ledger, account);
-        if (turn.isOver) break;
-      }
+      await importForOneTurn(ledger);
     });
   }
   return importResult(counts, rejectedRows);

@@ -10,8 +10,12 @@ export class Turn {
     return performance.now() > this.endsAt;
   }
 
+  restart(): void {
+    this.endsAt = performance.now() + TURN_MS;
+  }
+
   async next(): Promise<void> {
     await setImmediate();
-    this.endsAt = performance.now() + TURN_MS;
+    this.restart();
   }
 }

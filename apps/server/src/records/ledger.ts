@@ -65,6 +65,26 @@ function storeRow(stamp: Stamp, { collection, id, before, after }: Change): Prom
   return updateRow(trx, collection, { ...columns, seq, dealershipId, id });
 }
 
+/** The widest table has 28 columns, and SQLite takes 32,766 values in a statement. */
+const ROWS_PER_INSERT = 500;
+
+/** Stores many new records at once. Files that they name are not attached. */
+export async function insertAll(
+  { trx, seq }: Stamp,
+  collection: Collection,
+  records: readonly object[],
+): Promise<void> {
+  for (let start = 0; start < records.length; start += ROWS_PER_INSERT) {
+    const rows = records
+      .slice(start, start + ROWS_PER_INSERT)
+      .map((record) => ({ ...toColumns(collection, record), seq }));
+    await trx
+      .insertInto(collection)
+      .values(rows as never)
+      .execute();
+  }
+}
+
 /** Stores changes, and everything that the change feed and the files need to know of them. */
 export async function saveChanges(ledger: Ledger, changes: readonly Change[]): Promise<void> {
   for (const change of changes) {

@@ -139,6 +139,20 @@ export async function answerRead(
   return rows.map((row) => toRecord(collection, row));
 }
 
+/** The dealership's records whose field has one of these values. Likewise never for showing. */
+export async function recordsAmong<C extends Collection>(
+  db: Db,
+  dealershipId: string,
+  collection: C,
+  field: keyof Records[C] & string,
+  values: readonly string[],
+): Promise<Records[C][]> {
+  if (values.length === 0) return [];
+  const among: Condition = sql`"dealershipId" = ${dealershipId} and ${sql.id(field)} in (${sql.join(values)})`;
+  const { rows } = await selectRecords(collection, among, {}).execute(db);
+  return rows.map((row) => toRecord(collection, row));
+}
+
 export type Answer = (read: Read) => Promise<StoredRecord[]>;
 
 /** Asks the database each thing once. Good while the dealership is locked and nothing is stored. */
