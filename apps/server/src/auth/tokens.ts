@@ -5,6 +5,12 @@ import type { FastifyInstance } from 'fastify';
 import type { Db } from '../db/tables';
 
 const DEFAULT_ACCESS_SECONDS = 15 * 60;
+const REMEMBERED_TOKENS = 2000;
+
+interface Claims {
+  sid: string;
+  exp: number;
+}
 
 export interface Tokens {
   accessSeconds: number;
@@ -54,13 +60,22 @@ export async function setUpTokens(
   // Expiry is checked below, against the server's own clock.
   await app.register(jwt, { secret, verify: { algorithms: ['HS256'], ignoreExpiration: true } });
 
+  // Only signatures are remembered. Whether the sign-in still stands is asked on every request.
+  const verified = new Map<string, Claims>();
+  function claimsOf(accessToken: string): Claims {
+    if (verified.size >= REMEMBERED_TOKENS) verified.clear();
+    const claims = verified.get(accessToken) ?? app.jwt.verify<Claims>(accessToken);
+    verified.set(accessToken, claims);
+    return claims;
+  }
+
   return {
     accessSeconds,
     accessToken: (sid, now) =>
       app.jwt.sign({ sid, exp: Math.ceil(Date.parse(now) / 1000) + accessSeconds }),
     sessionOf(accessToken, now) {
       try {
-        const { sid, exp } = app.jwt.verify<{ sid: string; exp: number }>(accessToken);
+        const { sid, exp } = claimsOf(accessToken);
         return Date.parse(now) < exp * 1000 ? sid : undefined;
       } catch {
         return undefined;
