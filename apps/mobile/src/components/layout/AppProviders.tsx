@@ -16,6 +16,8 @@ void preventAutoHideAsync();
 if (Platform.OS === 'web') enableScreens();
 
 const paperSettings = {
+  // In a browser the ripple measures the page at each press. A button dims there instead.
+  rippleEffectEnabled: Platform.OS !== 'web',
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
     <Icon name={name as IconName} size={size} color={color} />
   ),

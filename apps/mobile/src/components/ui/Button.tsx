@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { colors, radius, sizes, tones, typeScale } from '@/theme';
+import { Box } from './elements/elements';
 import type { IconName } from './Icon';
 
 const VARIANTS = {
@@ -45,17 +46,19 @@ export function Button({
 }: Props): ReactElement {
   const height = (large ? LARGE_HEIGHT : sizes.control) - (variant === 'secondary' ? OUTLINE : 0);
   return (
-    <PaperButton
-      {...VARIANTS[variant]}
-      icon={loading ? spinner : icon}
-      disabled={disabled}
-      onPress={loading ? undefined : () => onPress()}
-      accessibilityLabel={spokenLabel ?? label}
-      style={{ borderRadius: radius.control, borderColor: colors.line }}
-      contentStyle={{ minHeight: height }}
-      labelStyle={[large && typeScale.heading, !icon && !loading && { marginHorizontal: 12 }]}
-    >
-      {label}
-    </PaperButton>
+    <Box className="web:active:opacity-70">
+      <PaperButton
+        {...VARIANTS[variant]}
+        icon={loading ? spinner : icon}
+        disabled={disabled}
+        onPress={loading ? undefined : () => onPress()}
+        accessibilityLabel={spokenLabel ?? label}
+        style={{ borderRadius: radius.control, borderColor: colors.line }}
+        contentStyle={{ minHeight: height }}
+        labelStyle={[large && typeScale.heading, !icon && !loading && { marginHorizontal: 12 }]}
+      >
+        {label}
+      </PaperButton>
+    </Box>
   );
 }
