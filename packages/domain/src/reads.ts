@@ -53,8 +53,8 @@ export async function answerLater<Result>(
 
 /** Answers a read from records in memory. */
 export function matching<T extends object>(records: readonly T[], { where }: Read): T[] {
-  const wanted = Object.entries(where);
-  return records.filter((record) =>
-    wanted.every(([field, value]) => record[field as keyof T] === value),
+  return Object.entries(where).reduce(
+    (left, [field, value]) => left.filter((record) => record[field as keyof T] === value),
+    [...records],
   );
 }

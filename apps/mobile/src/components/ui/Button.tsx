@@ -46,7 +46,7 @@ export function Button({
 }: Props): ReactElement {
   const height = (large ? LARGE_HEIGHT : sizes.control) - (variant === 'secondary' ? OUTLINE : 0);
   return (
-    <Box className="web:active:opacity-70">
+    <Box className="web:isolate web:active:opacity-70">
       <PaperButton
         {...VARIANTS[variant]}
         icon={loading ? spinner : icon}

@@ -7,10 +7,10 @@ import { useAccount, useRecord, useRecordsWhere, useToday } from '@/store';
 import { planNext } from '../visiting';
 import { DateSheet } from './DateSheet';
 
-type Props = { visit: Visit };
+type Props = { visit: Visit; onOpen: (visitId: string) => void };
 
 /** After a visit: the next one to this shop, and the day's next stop. */
-export function OnwardBar({ visit }: Props): ReactElement {
+export function OnwardBar({ visit, onOpen }: Props): ReactElement {
   const account = useAccount();
   const today = useToday();
   const customer = useRecord('customers', visit.customerId);
@@ -23,7 +23,6 @@ export function OnwardBar({ visit }: Props): ReactElement {
   const ahead = inTimeOrder(planned.filter(({ scheduledAt }) => scheduledAt >= span.from));
   const nextHere = ahead.find(({ customerId }) => customerId === visit.customerId);
   const nextStop = ahead.find((each) => isScheduledIn(each, span));
-  const goTo = ({ id }: Visit): void => router.setParams({ id });
 
   return (
     <>
@@ -32,7 +31,7 @@ export function OnwardBar({ visit }: Props): ReactElement {
           variant="secondary"
           icon="calendar-outline"
           label={`Next visit: ${formatDay(nextHere.scheduledAt)}`}
-          onPress={() => goTo(nextHere)}
+          onPress={() => onOpen(nextHere.id)}
         />
       )}
       {!nextHere && customer && !customer.archived && (
@@ -44,7 +43,11 @@ export function OnwardBar({ visit }: Props): ReactElement {
         />
       )}
       {nextStop ? (
-        <Button large label={`Next: ${nextStop.customerName}`} onPress={() => goTo(nextStop)} />
+        <Button
+          large
+          label={`Next: ${nextStop.customerName}`}
+          onPress={() => onOpen(nextStop.id)}
+        />
       ) : (
         <Button large label="Back to Today" onPress={() => router.dismissTo('/')} />
       )}

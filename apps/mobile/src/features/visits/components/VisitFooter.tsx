@@ -9,12 +9,17 @@ import { CheckInButton } from './CheckInButton';
 import { CheckOutBar } from './CheckOutBar';
 import { CloseVisitSheet } from './CloseVisitSheet';
 import { OnwardBar } from './OnwardBar';
+import { Prepared } from './Prepared';
 
 type Props = { visit: Visit };
 
 /** The rep's main buttons. While a keyboard is up they give their room to the text. */
-export function RepFooter({ visit }: Props): ReactElement {
+export function RepFooter({
+  visit,
+  onOpen,
+}: Props & { onOpen: (id: string) => void }): ReactElement {
   const account = useAccount();
+  const { status } = visit;
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <>
@@ -24,16 +29,18 @@ export function RepFooter({ visit }: Props): ReactElement {
         </Box>
       )}
       <Box className="gap-2" style={{ display: typing ? 'none' : 'flex' }}>
-        {visit.status === 'planned' ? (
+        {status === 'planned' && (
           <CheckInButton
             label="Check in"
             isStarted={(open) => open.id === visit.id}
             start={() => checkIn(account, visit.id)}
           />
-        ) : visit.status === 'in_progress' ? (
-          <CheckOutBar visit={visit} />
-        ) : (
-          <OnwardBar visit={visit} />
+        )}
+        {status === 'in_progress' && <CheckOutBar visit={visit} />}
+        {status !== 'planned' && (
+          <Prepared shown={status !== 'in_progress'}>
+            <OnwardBar visit={visit} onOpen={onOpen} />
+          </Prepared>
         )}
       </Box>
     </>

@@ -1,29 +1,32 @@
 import type { Visit } from '@crm/domain';
-import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Page } from '@/components/layout';
 import { Notice } from '@/components/ui';
 import { RecordMissing } from '@/features/directory';
-import { useMe, useRecord } from '@/store';
+import { rowOf, tableOf, useAccountState, useMe } from '@/store';
 import { Briefing } from '../components/Briefing';
 import { FollowUpTiles } from '../components/FollowUpTiles';
 import { LocationResult } from '../components/LocationResult';
 import { PlanTiles } from '../components/PlanTiles';
+import { Prepared } from '../components/Prepared';
 import { ManagerFooter, RepFooter } from '../components/VisitFooter';
 import { VisitHeader } from '../components/VisitHeader';
 import { VisitMarks } from '../components/VisitMarks';
 import { VisitNotes } from '../components/VisitNotes';
 import { VisitProgress } from '../components/VisitProgress';
+import { useRoutedVisit } from '../hooks/useRoutedVisit';
 import { useShownVisit } from '../hooks/useShownVisit';
 
 export function VisitScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const [id, open] = useRoutedVisit();
   // Keyed, so that one visit's text and outcome can never carry over to another.
-  return <VisitPage key={id} id={id} />;
+  return <VisitPage key={id} id={id} onOpen={open} />;
 }
 
-function VisitPage({ id }: { id: string }): ReactElement {
+type PageProps = { id: string; onOpen: (id: string) => void };
+
+function VisitPage({ id, onOpen }: PageProps): ReactElement {
   const { fetched, visit, editable, gone } = useShownVisit(id);
   const me = useMe();
   // What lies under the editor follows a frame later, so that a tap is answered sooner.
@@ -38,8 +41,9 @@ function VisitPage({ id }: { id: string }): ReactElement {
   if (!visit) return <RecordMissing title="Visit" fetched={fetched} />;
   const mine = visit.repId === me.id;
   const started = visit.checkInAt !== null;
+  const hasNotes = editable || started || visit.notes !== '';
   const footer = mine ? (
-    <RepFooter visit={settled?.status === 'planned' ? settled : visit} />
+    <RepFooter visit={settled?.status === 'planned' ? settled : visit} onOpen={onOpen} />
   ) : (
     visit.status === 'in_progress' && <ManagerFooter visit={visit} />
   );
@@ -56,8 +60,10 @@ function VisitPage({ id }: { id: string }): ReactElement {
       )}
       {started && <LocationResult visit={visit} mine={mine} />}
       <VisitMarks visit={visit} />
-      {(editable || started || visit.notes !== '') && (
-        <VisitNotes visit={visit} editable={editable} />
+      {(hasNotes || mine) && (
+        <Prepared shown={hasNotes}>
+          <VisitNotes visit={visit} editable={editable || !hasNotes} />
+        </Prepared>
       )}
       {settled && <BelowTheNotes visit={settled} gone={gone} />}
     </Page>
@@ -68,10 +74,10 @@ type BelowProps = { visit: Visit; gone: boolean };
 
 function BelowTheNotes({ visit, gone }: BelowProps): ReactElement {
   const { id, customerId, status } = visit;
-  const customer = useRecord('customers', customerId);
+  const hasCustomer = useAccountState((state) => !!rowOf(tableOf(state, 'customers'), customerId));
   return (
     <>
-      {visit.checkInAt && customer && <FollowUpTiles visitId={id} customerId={customerId} />}
+      {visit.checkInAt && hasCustomer && <FollowUpTiles visitId={id} customerId={customerId} />}
       {status !== 'cancelled' && <VisitProgress visit={visit} />}
       <Briefing visitId={id} customerId={customerId} />
       {status === 'planned' && !gone && <PlanTiles visit={visit} />}
