@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, signIn, test, type Dealership } from './support';
+import { button, expect, expectAccessible, radio, signIn, test, type Dealership } from './support';
 import { expectVisit, notesBox, shown, standAt, startVisit, tap } from './support/visits';
 
 const daysAgo = (days: number) => new Date(Date.now() - days * 86_400_000).toISOString();
@@ -64,6 +64,46 @@ test('check 5: a check-in 2 km away warns and stores the distance, and the next 
   await expect(page).toHaveURL(`/visits/${near.visit.id}`);
   await tap(page, 'Back');
   await expect(page).toHaveURL('/');
+});
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('a main button acts once, and not when the finger slides off it', async ({
+    page,
+    context,
+    dealership,
+  }) => {
+    const { visit } = await plannedVisit(dealership);
+    await plannedVisit(dealership, { name: 'Canal Motors' });
+    await standAt(page, 0);
+    await signIn(page, dealership.rep);
+    await openFromToday(page, 'Harbor Collision');
+
+    const { x, y } = (await button(page, 'Check in').boundingBox())!;
+    const screen = await context.newCDPSession(page);
+    const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...heights: number[]) =>
+      screen.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: heights.map((height) => ({ x: x + 40, y: height })),
+      });
+    await touch('touchStart', y + 20);
+    await touch('touchMove', y - 100);
+    await touch('touchEnd');
+
+    await button(page, 'Check in').tap();
+    await notesBox(page).fill('Wants four rotors.');
+    await radio(page, 'Productive').tap();
+    await notesBox(page).tap();
+    await button(page, 'Check out').tap();
+    await expectVisit(dealership.rep, visit).toMatchObject({
+      status: 'completed',
+      notes: 'Wants four rotors.',
+    });
+    // A second press would have landed on the button that took its place.
+    await expect(button(page, 'Next: Canal Motors')).toBeVisible();
+    await expect(notesBox(page)).not.toBeFocused();
+  });
 });
 
 test('check 6: check-out is blocked without an outcome, and then sets the last visit', async ({

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { colors, radius, sizes, tones, typeScale } from '@/theme';
-import { Box } from './elements/elements';
 import type { IconName } from './Icon';
+import { PressFrame } from './PressFrame';
 
 const VARIANTS = {
   primary: { mode: 'contained', buttonColor: colors.brand, textColor: colors.white },
@@ -44,14 +44,15 @@ export function Button({
   disabled,
   spokenLabel,
 }: Props): ReactElement {
+  const press = loading ? undefined : () => onPress();
   const height = (large ? LARGE_HEIGHT : sizes.control) - (variant === 'secondary' ? OUTLINE : 0);
   return (
-    <Box className="web:isolate web:active:opacity-70">
+    <PressFrame onLift={large && !disabled ? press : undefined}>
       <PaperButton
         {...VARIANTS[variant]}
         icon={loading ? spinner : icon}
         disabled={disabled}
-        onPress={loading ? undefined : () => onPress()}
+        onPress={press}
         accessibilityLabel={spokenLabel ?? label}
         style={{ borderRadius: radius.control, borderColor: colors.line }}
         contentStyle={{ minHeight: height }}
@@ -59,6 +60,6 @@ export function Button({
       >
         {label}
       </PaperButton>
-    </Box>
+    </PressFrame>
   );
 }
