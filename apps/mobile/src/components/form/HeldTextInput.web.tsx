@@ -14,5 +14,15 @@ export function HeldTextInput({ held, ...input }: HeldTextInputProps): ReactElem
       }),
     [held],
   );
-  return <TextInput {...input} ref={ref} defaultValue={first} />;
+  // Contained, and no flex item: a keystroke then lays out the box alone, and not the whole page.
+  return (
+    <div>
+      <TextInput
+        {...input}
+        ref={ref}
+        defaultValue={first}
+        className="block w-full [contain:strict]"
+      />
+    </div>
+  );
 }
