@@ -53,10 +53,45 @@ test('behind a proxy, guessing across accounts pauses that address but for its r
   expect(await statusOf(rep.email, PASSWORD)).toBe(200);
 });
 
+test('guesses at many accounts, sent all at once, stop at the address’s limit', async () => {
+  const { server, statusOf } = await office();
+  const users = await atOnce(WIDE / NARROW + 2, () => signUp(server));
+  const statuses = await atOnce(users.length * NARROW, (at) =>
+    statusOf(users[at % users.length]!.email, 'wrong'),
+  );
+  expect(countOf(statuses, 401)).toBe(WIDE);
+});
+
+test('a flood of sign-ups does not hold up a sign-in', async () => {
+  const { server, rep, statusOf } = await office();
+  let signedUp = 0;
+  const flood = atOnce(WIDE, () => signUp(server).then(() => signedUp++));
+  await expect.poll(() => signedUp, { interval: 5, timeout: 20_000 }).toBeGreaterThan(2);
+  expect(await statusOf(rep.email, PASSWORD)).toBe(200);
+  expect(signedUp).toBeLessThan(WIDE / 2);
+  await flood;
+});
+
+test('a member cannot tell another dealership’s invite from a wrong code', async () => {
+  const { server, rep } = await office();
+  const rival = await createTeam(server);
+  const { code: open } = await rival.manager.post('/invites', {});
+  const { code: used } = (await rival.manager.list('/invites')).find(({ usedBy }) => usedBy);
+  for (const code of [open, used, 'AAAAAA']) {
+    expect(await rep.refusal('POST', '/invites/redeem', { code })).toBe('409 already_member');
+  }
+  expect(await rival.rep.refusal('POST', '/invites/redeem', { code: used })).toBe(
+    '409 invite_used',
+  );
+});
+
 test('guessing across addresses pauses the account but where it has signed in', async () => {
   const { rep, statusOf } = await office(['loopback']);
   await statusOf(rep.email, PASSWORD);
-  await atOnce(GUESS_LIMITS.account, (at) => statusOf(rep.email, 'wrong', `198.51.100.${at}`));
+  const statuses = await atOnce(GUESS_LIMITS.account + 20, (at) =>
+    statusOf(rep.email, 'wrong', `198.51.100.${at}`),
+  );
+  expect(countOf(statuses, 429)).toBe(20);
   expect(await statusOf(rep.email, PASSWORD, '192.0.2.2')).toBe(429);
   expect(await statusOf(rep.email, PASSWORD)).toBe(200);
 });

@@ -79,10 +79,12 @@ export async function setUpGuessLimits(app: FastifyInstance): Promise<GuessLimit
   ];
   const successes = tally(pairKey, 1, REMEMBERED_DAYS * 24 * 60);
   // Tries sent all at once would otherwise each pass the check before any had failed.
-  const inTurn = takingTurns();
+  const [byAddress, byAccount] = [takingTurns(), takingTurns()];
+  const inTurn = <Result>(request: FastifyRequest, work: () => Promise<Result>): Promise<Result> =>
+    byAddress(addressKey(request), () => byAccount(accountKey(request), work));
 
   return (request, reply, attempt) =>
-    inTurn(pairKey(request), async () => {
+    inTurn(request, async () => {
       const limits = (await successes.secondsFull(request)) ? [narrow] : all;
       const wait = Math.max(...(await Promise.all(limits.map((one) => one.secondsFull(request)))));
       if (wait > 0) {

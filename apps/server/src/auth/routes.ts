@@ -11,9 +11,13 @@ import {
 } from '@crm/domain';
 import { route, type Route } from '../http/route';
 import { visibleRecord } from '../records/queries';
+import { waitingLine } from '../waiting-line';
 import { hashPassword, isPassword, setPassword } from './passwords';
 import { openReset, resetCodeOf, resetPassword } from './reset-codes';
 import { endSession, refreshSession, startSession } from './sessions';
+
+// Anyone may sign up. Waiting apart, a flood of them puts only one hash ahead of a sign-in.
+const signUps = waitingLine(1);
 
 function wrongCredentials(): Refusal {
   return new Refusal(401, { code: 'wrong_credentials', message: 'Wrong e-mail or password' });
@@ -28,7 +32,7 @@ export const authRoutes: Route[] = [
     body: signUpSchema,
     status: 201,
     async handle({ services, body: { email, displayName, password } }) {
-      const passwordHash = await hashPassword(password);
+      const passwordHash = await signUps(() => hashPassword(password));
       const user = {
         id: randomUUID(),
         email,

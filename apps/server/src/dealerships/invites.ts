@@ -7,10 +7,13 @@ import {
   Refusal,
   type Instant,
   type Invite,
+  type Member,
   type Role,
 } from '@crm/domain';
+import type { Caller } from '../auth/caller';
 import { spokenCode } from '../auth/tokens';
 import type { Db } from '../db/tables';
+import { alreadyMember } from '../db/violations';
 import { raiseCounter } from '../records/ledger';
 import { addMember } from './membership';
 
@@ -42,19 +45,34 @@ async function inviteByCode(trx: Db, code: string): Promise<Invite> {
   throw new Refusal(404, { code: 'invite_not_found', message, fields: { code: message } });
 }
 
+function inviteUsed(): Refusal {
+  return conflict('invite_used', 'Invite already used', 'code');
+}
+
+/** A member's answer tells nothing of other dealerships' codes, not even that one exists. */
+async function refusalFor(trx: Db, { dealershipId }: Member, code: string): Promise<Refusal> {
+  const own = await trx
+    .selectFrom('invites')
+    .select('usedBy')
+    .where((is) => is.and({ code, dealershipId }))
+    .executeTakeFirst();
+  return own?.usedBy ? inviteUsed() : alreadyMember();
+}
+
 export async function redeemInvite(
   trx: Db,
-  userId: string,
+  caller: Caller,
   code: string,
   now: Instant,
 ): Promise<void> {
+  if (caller.member) throw await refusalFor(trx, caller.member, code);
   const stamp = await raiseCounter(trx, (await inviteByCode(trx, code)).dealershipId);
   // Read again under the dealership's lock, so that of two racing users one finds it used.
   const { usedBy, expiresAt, role } = await inviteByCode(trx, code);
-  if (usedBy) throw conflict('invite_used', 'Invite already used', 'code');
+  if (usedBy) throw inviteUsed();
   if (expiresAt <= now) {
     throw conflict('invite_expired', 'This invite has expired. Ask for a new one.', 'code');
   }
-  const member = await addMember(stamp, userId, role);
+  const member = await addMember(stamp, caller.userId, role);
   await trx.updateTable('invites').set({ usedBy: member.id }).where('code', '=', code).execute();
 }

@@ -92,7 +92,7 @@ export const dealershipRoutes: Route[] = [
     body: redeemInviteSchema,
     guessable: true,
     async handle({ services, caller, body, once }): Promise<Identity> {
-      await once((trx) => redeemInvite(trx, caller.userId, body.code, services.now()));
+      await once((trx) => redeemInvite(trx, caller, body.code, services.now()));
       const { member, dealership } = await callerOf(services.db, caller.sessionId);
       return { member, dealership };
     },
