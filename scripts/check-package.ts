@@ -2,13 +2,21 @@
 // completes a visit through each. The git install takes the last commit, not the working files.
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
-import { existsSync, mkdirSync, mkdtempSync, realpathSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  openAsBlob,
+  realpathSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { createDealership } from '../e2e/support/api';
+import { createDealership, type Dealership } from '../e2e/support/api';
 import { bin, name, version } from '../package.json';
-import { main, root } from './support/run';
+import { main, mobileDir, root } from './support/run';
 import { isolatedSettings, spawnServer } from './support/server-process';
 
 const TOOLCHAIN = ['expo', 'react-native', 'metro', 'typescript', 'esbuild'];
@@ -32,14 +40,20 @@ async function checkWebApp(url: string): Promise<void> {
   for (const asset of assets) assert((await fetch(url + asset)).ok, `${asset} is missing`);
 }
 
-async function completeVisit(url: string): Promise<void> {
-  const { rep, createCustomer, addVisit } = await createDealership(url);
+async function completeVisit({ rep, createCustomer, addVisit }: Dealership): Promise<void> {
   const visit = `/visits/${(await addVisit(await createCustomer())).id}`;
   await rep.patch(visit, { status: 'in_progress' });
   await rep.patch(visit, { notes: 'Wants a price on bumpers' });
   await rep.patch(visit, { status: 'completed', outcome: 'productive' });
   const { status, notes } = await rep.get(visit);
   assert.deepEqual([status, notes], ['completed', 'Wants a price on bumpers']);
+}
+
+/** The picture library is native, and is not loaded until the first upload. */
+async function uploadPhoto({ rep }: Dealership): Promise<void> {
+  const form = new FormData();
+  form.set('file', await openAsBlob(path.join(mobileDir, 'assets/logo.png')));
+  await rep.post('/files', form);
 }
 
 async function checkInstall(source: string, folder: string): Promise<void> {
@@ -61,13 +75,15 @@ async function checkInstall(source: string, folder: string): Promise<void> {
   ]);
   try {
     await checkWebApp(server.url);
-    await completeVisit(server.url);
+    const dealership = await createDealership(server.url);
+    await completeVisit(dealership);
+    await uploadPhoto(dealership);
     command('backup copy.sqlite');
   } finally {
     await server.stop();
   }
   command('restore copy.sqlite --force');
-  console.log('It served the app, completed a visit, backed up and restored.');
+  console.log('It served the app, completed a visit, took a photo, backed up and restored.');
 }
 
 main(async () => {

@@ -1,10 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync, readFileSync } from 'node:fs';
 import { serverEntry } from './run';
 
 export type ServerProcess = {
   url: string;
   pid: number;
+  /** The most memory that it has ever held, by the kernel's own count. Known on Linux only. */
+  peakMegabytes: () => number | undefined;
   /** All that it has printed so far. */
   output: () => string;
   /** Resolves to the exit code. SIGKILL stands in for a crash. */
@@ -45,6 +48,11 @@ export async function spawnServer(
   return {
     url,
     pid: child.pid!,
+    peakMegabytes() {
+      const status = `/proc/${child.pid}/status`;
+      if (!existsSync(status)) return undefined;
+      return (Number(/VmHWM:\s*(\d+)/.exec(readFileSync(status, 'utf8'))![1]) * 1024) / 1e6;
+    },
     output: () => output,
     stop: async (signal = 'SIGTERM') => {
       child.kill(signal);

@@ -41,11 +41,6 @@ test(`each stated limit is refused by a server with a heap of ${HEAP_MB} MB`, as
     }
   }
 
-  // Small as a file, and 108 MB once decoded.
-  const create = { width: 6000, height: 6000, channels: 3, background: 'white' } as const;
-  const wide = await sharp({ create }).png().toBuffer();
-  expect((await rep.send('POST', '/files', formWith(wide))).body.message).toContain('pixels');
-
   const rows = `account_no,month,amount\n${'1,2027-01,1\n'.repeat(LIMITS.importRows + 1)}`;
   const { body } = await manager.send('POST', '/sales/import', formWith(rows));
   expect(body.message).toContain('10,000');
@@ -61,4 +56,19 @@ test(`each stated limit is refused by a server with a heap of ${HEAP_MB} MB`, as
 
   const notes = 'x'.repeat(LIMITS.notes);
   expect((await rep.patch(visit, { notes })).notes).toBe(notes);
+});
+
+test('a picture with too many pixels is refused without being decoded', async () => {
+  const server = await serverProcess(await freshSettings());
+  const { rep } = await createTeam(server);
+  const upload = async (side: number) => {
+    const create = { width: side, height: side, channels: 3, background: 'white' } as const;
+    return rep.send('POST', '/files', formWith(await sharp({ create }).png().toBuffer()));
+  };
+  expect((await upload(LIMITS.photoPixels)).status).toBe(201);
+  const before = server.peakMegabytes();
+
+  // Small as a file, and 108 MB once decoded, in memory that no cap on the heap would hold back.
+  expect((await upload(6000)).body.message).toContain('pixels');
+  if (before) expect(server.peakMegabytes()).toBeLessThan(before + 30);
 });
