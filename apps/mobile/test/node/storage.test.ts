@@ -185,11 +185,11 @@ describe('drafts that cannot be read at launch', () => {
     reopened.account.notes.type(visit.id, 'Call back Friday.', '');
     await reopened.account.notes.commit();
 
-    await reopened.relaunch();
-    await phone.reconnect();
-    const { notes } = await rep.get(`/visits/${visit.id}`);
+    const { notes } = (await reopened.relaunch()).shown('visits', visit.id);
     expect(notes).toContain('Needs four rotors.');
     expect(notes).toContain('Call back Friday.');
+    await phone.reconnect();
+    expect(await rep.get(`/visits/${visit.id}`)).toMatchObject({ notes });
     expect(phone.disk.keys('/draft/')).toEqual([]);
   });
 });

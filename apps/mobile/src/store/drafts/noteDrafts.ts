@@ -1,4 +1,4 @@
-import { characterCount, commands, LIMITS, type InputOf } from '@crm/domain';
+import { characterCount, commands, LIMITS, mergeNotes, type InputOf } from '@crm/domain';
 import type { Stop } from '@/services/device';
 import { nowOn, type AccountScope } from '../accountStore';
 import type { Queue } from '../queue/queue';
@@ -70,9 +70,13 @@ export class NoteDrafts {
       );
       if (!last) continue;
       const notes = last.call.body?.notes as string;
-      const { text, typedAt = Infinity } = this.draftOf(visitId)!;
-      // Other text, queued after the draft was typed, is not in it: the two must be merged.
-      if (text === notes || typedAt >= Date.parse(last.at)) this.queued.set(visitId, notes);
+      const { text, base, typedAt = Infinity } = this.draftOf(visitId)!;
+      const queuedAt = Date.parse(last.at);
+      this.queued.set(visitId, notes);
+      if (text === notes || typedAt >= queuedAt) continue;
+      // Other text, queued after the draft was typed, is not in it.
+      const merged = { text: mergeNotes(base, notes, text), base: notes, typedAt: queuedAt };
+      this.drafts.set(noteDraftName(visitId), merged satisfies NoteDraft);
     }
     return this.commit();
   }
