@@ -1,7 +1,8 @@
 import nativewind from 'nativewind/preset';
 import type { Config } from 'tailwindcss';
 import { colors, tones } from './src/theme/colors';
-import { radius, sizes } from './src/theme/metrics';
+import { radius } from './src/theme/radius';
+import { sizes } from './src/theme/sizes';
 import { fontNames, typeScale } from './src/theme/typography';
 
 function mapValues<In, Out>(table: Record<string, In>, convert: (value: In) => Out) {

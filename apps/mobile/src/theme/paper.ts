@@ -1,7 +1,7 @@
 import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { colors, tones } from './colors';
 import { fontFamily } from './fonts';
-import { radius } from './metrics';
+import { radius } from './radius';
 import { typeScale } from './typography';
 
 const fonts = configureFonts({

@@ -32,7 +32,7 @@ export function Avatar({ name, size = 44 }: Props): ReactElement {
         variant="heading"
         tone="white"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.36 }}
+        style={{ fontSize: Math.round(size / 2.7) }}
       >
         {initials(name)}
       </AppText>

@@ -10,6 +10,6 @@ export { RecordMissing } from './components/RecordMissing';
 export { RepFilter } from './components/RepFilter';
 export { ShopTypePill } from './components/ShopTypePill';
 export { PRIORITY_CHOICES } from './constants/priorities';
-export { ROLE_LABELS } from './constants/roles';
+export { JOB_TITLES } from './constants/roles';
 export { SHOP_TYPES } from './constants/shopTypes';
 export { useTeamOptions } from './hooks/useTeamOptions';

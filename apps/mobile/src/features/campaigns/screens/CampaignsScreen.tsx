@@ -1,38 +1,29 @@
-import { campaignPhase, type Campaign, type CampaignPhase } from '@crm/domain';
+import type { CampaignPhase } from '@crm/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Page } from '@/components/layout';
 import { AppText, FilterPills, LongList, NothingYet, SkeletonRows } from '@/components/ui';
 import { OlderRecords } from '@/features/directory';
-import {
-  useHistory,
-  useIsManager,
-  useLoaded,
-  usePullToRefresh,
-  useRecords,
-  useToday,
-} from '@/store';
+import { useHistory, useIsManager, useLoaded, usePullToRefresh } from '@/store';
 import { CampaignCard } from '../components/CampaignCard';
 import { PHASES } from '../constants/labels';
+import { useCampaignList } from '../hooks/useCampaignList';
 
 const ADD = { label: 'New campaign', onPress: () => router.push('/campaigns/new') };
 
 export function CampaignsScreen(): ReactElement {
   const refresh = usePullToRefresh();
   const isManager = useIsManager();
-  const today = useToday();
   const loaded = useLoaded();
-  const campaigns = useRecords('campaigns');
+  const campaigns = useCampaignList();
   const [phase, setPhase] = useState<CampaignPhase>('active');
   const older = useHistory('campaigns', phase === 'ended' ? {} : null);
 
-  const inPhase = (wanted: CampaignPhase): Campaign[] =>
-    campaigns.filter((campaign) => campaignPhase(campaign, today) === wanted);
-  const shown = inPhase(phase).sort((a, b) => a.startDate.localeCompare(b.startDate));
+  const shown = campaigns[phase];
   const filters = (Object.keys(PHASES) as CampaignPhase[]).map((value) => ({
     value,
     label: PHASES[value].label,
-    count: value === 'ended' ? undefined : inPhase(value).length,
+    count: value === 'ended' ? undefined : campaigns[value].length,
   }));
   const add = isManager ? ADD : undefined;
 
@@ -63,7 +54,7 @@ export function CampaignsScreen(): ReactElement {
   return (
     <Page title="Campaigns" scroll={false} add={add}>
       <LongList
-        items={phase === 'upcoming' ? shown : shown.reverse()}
+        items={shown}
         keyOf={(campaign) => campaign.id}
         renderItem={(campaign) => <CampaignCard campaign={campaign} phase={phase} />}
         header={header}

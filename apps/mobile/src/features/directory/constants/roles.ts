@@ -1,3 +1,3 @@
 import type { Role } from '@crm/domain';
 
-export const ROLE_LABELS: Record<Role, string> = { rep: 'Rep', manager: 'Manager' };
+export const JOB_TITLES: Record<Role, string> = { rep: 'Rep', manager: 'Manager' };

@@ -1,7 +1,7 @@
 import type { Member } from '@crm/domain';
 import type { Option } from '@/components/ui';
 import { useRecords } from '@/store';
-import { ROLE_LABELS } from '../constants/roles';
+import { JOB_TITLES } from '../constants/roles';
 
 const isActive = (member: Member): boolean => member.active;
 
@@ -12,7 +12,7 @@ export function useTeamOptions(test = isActive): Option[] {
     .map(({ id, displayName, role }) => ({
       value: id,
       label: displayName,
-      detail: ROLE_LABELS[role],
+      detail: JOB_TITLES[role],
     }))
     .sort((a, b) => a.label.localeCompare(b.label));
 }

@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SideMenu, type MenuItem } from '@/components/layout';
-import { ROLE_LABELS } from '@/features/directory';
+import { JOB_TITLES } from '@/features/directory';
 import { useSignOut } from '@/features/sync';
 import { useDealership, useMe } from '@/store';
 
@@ -28,7 +28,7 @@ export function MemberMenu(props: Props): ReactElement {
     <SideMenu
       {...props}
       name={me.displayName}
-      role={ROLE_LABELS[me.role]}
+      role={JOB_TITLES[me.role]}
       dealership={dealership.name}
       items={items}
       onSignOut={() => void signOut()}

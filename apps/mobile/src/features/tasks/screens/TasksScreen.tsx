@@ -1,28 +1,22 @@
-import { byTaskUrgency, type Task, type TaskStatus } from '@crm/domain';
+import type { TaskStatus } from '@crm/domain';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Page } from '@/components/layout';
 import { FilterPills, LongList, NothingYet, SkeletonRows, type Choice } from '@/components/ui';
 import { OlderRecords } from '@/features/directory';
-import { useHistory, useLoaded, usePullToRefresh, useRecords } from '@/store';
+import { useHistory, useLoaded, usePullToRefresh } from '@/store';
 import { TaskFigures } from '../components/TaskFigures';
 import { TaskRow } from '../components/TaskRow';
+import { useTaskList } from '../hooks/useTaskList';
 
 const addTask = (): void => router.push('/tasks/new');
-
-function byStatus(tasks: readonly Task[]): Record<TaskStatus, Task[]> {
-  const having = (status: TaskStatus): Task[] =>
-    tasks.filter((task) => task.status === status).sort(byTaskUrgency);
-  return { open: having('open'), done: having('done') };
-}
 
 export function TasksScreen(): ReactElement {
   const refresh = usePullToRefresh();
   const loaded = useLoaded();
   const [status, setStatus] = useState<TaskStatus>('open');
   const older = useHistory('tasks', status === 'done' ? { status } : null);
-  const all = useRecords('tasks');
-  const tasks = useMemo(() => byStatus(all), [all]);
+  const tasks = useTaskList();
   const statuses: Choice<TaskStatus>[] = [
     { value: 'open', label: 'Open', count: tasks.open.length },
     { value: 'done', label: 'Done', count: tasks.done.length },

@@ -1,7 +1,7 @@
 import type { Member } from '@crm/domain';
 import type { ReactElement } from 'react';
 import { AppText, Avatar, Box, StatusPill } from '@/components/ui';
-import { ROLE_LABELS } from '@/features/directory';
+import { JOB_TITLES } from '@/features/directory';
 import { ROLE_LOOKS } from '../constants/roles';
 
 type Props = { member: Member };
@@ -16,7 +16,7 @@ export function MemberHeading({ member }: Props): ReactElement {
             {member.displayName}
           </AppText>
           {member.active ? (
-            <StatusPill label={ROLE_LABELS[member.role]} tone={ROLE_LOOKS[member.role].tone} />
+            <StatusPill label={JOB_TITLES[member.role]} tone={ROLE_LOOKS[member.role].tone} />
           ) : (
             <StatusPill label="Deactivated" tone="red" />
           )}

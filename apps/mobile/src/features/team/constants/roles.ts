@@ -1,5 +1,5 @@
 import { ROLES, type Role } from '@crm/domain';
-import { ROLE_LABELS } from '@/features/directory';
+import { JOB_TITLES } from '@/features/directory';
 import type { Tone } from '@/theme';
 
 export const ROLE_LOOKS: Record<Role, { tone: Tone; hint: string }> = {
@@ -7,4 +7,4 @@ export const ROLE_LOOKS: Record<Role, { tone: Tone; hint: string }> = {
   manager: { tone: 'purple', hint: 'A manager sees everything and runs the team.' },
 };
 
-export const ROLE_CHOICES = ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
+export const ROLE_CHOICES = ROLES.map((value) => ({ value, label: JOB_TITLES[value] }));

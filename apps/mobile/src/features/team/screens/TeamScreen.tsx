@@ -1,24 +1,21 @@
-import type { Member } from '@crm/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Page } from '@/components/layout';
 import { AppText, Button, Card, IconLine, Notice, Section, SkeletonRows } from '@/components/ui';
 import { explain } from '@/services/api';
-import { useAccount, useDealership, useLoaded, useRecords } from '@/store';
+import { useAccount, useDealership, useLoaded } from '@/store';
 import { InviteCode } from '../components/InviteCode';
 import { InviteSheet } from '../components/InviteSheet';
 import { MemberRow } from '../components/MemberRow';
 import { useLastSyncs } from '../hooks/useLastSyncs';
 import { useOpenInvites } from '../hooks/useOpenInvites';
-
-const activeFirstByName = (a: Member, b: Member): number =>
-  Number(b.active) - Number(a.active) || a.displayName.localeCompare(b.displayName);
+import { useRoster } from '../hooks/useRoster';
 
 export function TeamScreen(): ReactElement {
   const { sync } = useAccount();
   const dealership = useDealership();
   const loaded = useLoaded();
-  const members = [...useRecords('members')].sort(activeFirstByName);
+  const members = useRoster();
   const lastSyncs = useLastSyncs();
   const invites = useOpenInvites();
   const [inviting, setInviting] = useState(false);
