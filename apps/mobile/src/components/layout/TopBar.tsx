@@ -14,7 +14,13 @@ export function TopBar({ title, tab, onBack = goBack }: Props): ReactElement {
       <Box className="min-h-header w-full max-w-column flex-row items-center self-center px-2">
         <Box className="w-16">
           {!tab && (
-            <IconButton icon="chevron-back" label="Back" tone="white" onPress={() => onBack()} />
+            <IconButton
+              repeats
+              icon="chevron-back"
+              label="Back"
+              tone="white"
+              onPress={() => onBack()}
+            />
           )}
           {tab && openMenu && (
             <IconButton icon="menu-outline" label="Menu" tone="white" onPress={() => openMenu()} />

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
 import { colors, radius, sizes, tones, typeScale } from '@/theme';
 import type { IconName } from './Icon';
-import { PressFrame } from './PressFrame';
+import { PressedButton } from './PressedButton';
 
 const VARIANTS = {
   primary: { mode: 'contained', buttonColor: colors.brand, textColor: colors.white },
@@ -44,22 +43,20 @@ export function Button({
   disabled,
   spokenLabel,
 }: Props): ReactElement {
-  const press = loading ? undefined : () => onPress();
   const height = (large ? LARGE_HEIGHT : sizes.control) - (variant === 'secondary' ? OUTLINE : 0);
   return (
-    <PressFrame onLift={large && !disabled ? press : undefined}>
-      <PaperButton
-        {...VARIANTS[variant]}
-        icon={loading ? spinner : icon}
-        disabled={disabled}
-        onPress={press}
-        accessibilityLabel={spokenLabel ?? label}
-        style={{ borderRadius: radius.control, borderColor: colors.line }}
-        contentStyle={{ minHeight: height }}
-        labelStyle={[large && typeScale.heading, !icon && !loading && { marginHorizontal: 12 }]}
-      >
-        {label}
-      </PaperButton>
-    </PressFrame>
+    <PressedButton
+      {...VARIANTS[variant]}
+      icon={loading ? spinner : icon}
+      disabled={disabled}
+      onPress={loading ? undefined : onPress}
+      atLift={large}
+      accessibilityLabel={spokenLabel ?? label}
+      style={{ borderRadius: radius.control, borderColor: colors.line }}
+      contentStyle={{ minHeight: height }}
+      labelStyle={[large && typeScale.heading, !icon && !loading && { marginHorizontal: 12 }]}
+    >
+      {label}
+    </PressedButton>
   );
 }

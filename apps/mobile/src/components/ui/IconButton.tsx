@@ -9,16 +9,16 @@ type Props = {
   onPress: () => void;
   tone?: TextTone;
   disabled?: boolean;
+  repeats?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, tone = 'grey', disabled }: Props): ReactElement {
+export function IconButton({ icon, label, tone = 'grey', ...press }: Props): ReactElement {
   return (
     <Tappable
       role="button"
       aria-label={label}
-      disabled={disabled}
-      onPress={onPress}
-      className={`h-touch w-touch items-center justify-center rounded-full active:opacity-50 ${disabled ? 'opacity-40' : ''}`}
+      {...press}
+      className={`h-touch w-touch items-center justify-center rounded-full active:opacity-50 ${press.disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} size={24} tone={tone} />
     </Tappable>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, Text, View, type GestureResponderEvent } from 'react-native';
+import { isSecondTap } from './doubleTap';
 import type { BoxProps, TappableProps, TextRunProps } from './types';
 
 /**
@@ -10,8 +11,15 @@ export function Box(props: BoxProps): ReactElement {
   return <View {...props} />;
 }
 
-export function Tappable({ onPress, ...rest }: TappableProps): ReactElement {
-  return <Pressable {...rest} onPress={() => onPress()} />;
+/** A press handler that passes over the second of a double tap. */
+export function oncePerTap(onPress: () => void): (event?: GestureResponderEvent) => void {
+  return (event) => {
+    if (!isSecondTap(event?.nativeEvent)) onPress();
+  };
+}
+
+export function Tappable({ onPress, repeats, ...rest }: TappableProps): ReactElement {
+  return <Pressable {...rest} onPress={repeats ? () => onPress() : oncePerTap(onPress)} />;
 }
 
 export function TextRun(props: TextRunProps): ReactElement {

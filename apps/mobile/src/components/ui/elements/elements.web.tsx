@@ -1,6 +1,7 @@
 // Plain elements: react-native-web's View, Text and Pressable each carry measuring and gesture
 // hooks, which would make up most of the time of a tap.
 import type { ReactElement } from 'react';
+import { NO_SECOND_TAP } from './noSecondTap';
 import type { BoxProps, TappableProps, TextRunProps } from './types';
 import './elements.css';
 
@@ -16,12 +17,14 @@ export function Box({
 export function Tappable({
   className = '',
   onPress,
+  repeats,
   testID,
   ...rest
 }: TappableProps): ReactElement {
   return (
     <button
       {...rest}
+      {...(!repeats && NO_SECOND_TAP)}
       type="button"
       className={`box tappable ${className}`}
       data-testid={testID}

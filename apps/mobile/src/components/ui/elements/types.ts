@@ -31,6 +31,8 @@ export interface BoxProps extends ElementProps {
 export interface TappableProps extends Omit<BoxProps, 'accessible'> {
   role: 'button' | 'link' | 'radio' | 'checkbox' | 'tab';
   onPress: () => void;
+  /** Takes both taps of a double tap, as an arrow that steps through weeks must. */
+  repeats?: boolean;
   disabled?: boolean;
   'aria-checked'?: boolean;
   'aria-selected'?: boolean;

@@ -9,6 +9,7 @@ export function MonthSwitch({ month, isLast, note, onChange }: Props): ReactElem
   return (
     <Box className="flex-row items-center">
       <IconButton
+        repeats
         icon="chevron-back"
         label="Previous month"
         onPress={() => onChange(addMonths(month, -1))}
@@ -24,6 +25,7 @@ export function MonthSwitch({ month, isLast, note, onChange }: Props): ReactElem
         ) : null}
       </Box>
       <IconButton
+        repeats
         icon="chevron-forward"
         label="Next month"
         disabled={isLast}

@@ -20,11 +20,11 @@ export function WeekPicker({ monday, today, onPick }: Props): ReactElement {
   };
   return (
     <Box className="-ml-3 grow flex-row items-center">
-      <IconButton icon="chevron-back" label="Previous week" onPress={() => step(-7)} />
+      <IconButton repeats icon="chevron-back" label="Previous week" onPress={() => step(-7)} />
       <AppText role="heading" aria-live="polite" variant="strong" className="shrink text-center">
         {weekName(monday, today)}
       </AppText>
-      <IconButton icon="chevron-forward" label="Next week" onPress={() => step(7)} />
+      <IconButton repeats icon="chevron-forward" label="Next week" onPress={() => step(7)} />
       {monday !== thisMonday && <TextLink label="This week" onPress={() => onPick(today)} />}
     </Box>
   );
