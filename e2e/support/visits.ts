@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { metresFromShop, type Account } from './api';
+import { metresFromShop, type Account, type Dealership } from './api';
 
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
@@ -27,3 +27,11 @@ export const startVisit = (rep: Account, { id }: { id: string }, fields: object 
 
 /** Makes the page sync now, as it does when the network returns. */
 export const nudgeSync = (page: Page) => page.evaluate("dispatchEvent(new Event('online'))");
+
+export const openFromToday = (page: Page, shop: string) =>
+  tap(page, new RegExp(`${shop}.*Planned`));
+
+export async function plannedVisit(dealership: Dealership, fields: object = {}) {
+  const customer = await dealership.createCustomer(fields);
+  return { customer, visit: await dealership.addVisit(customer) };
+}

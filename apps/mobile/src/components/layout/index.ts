@@ -1,6 +1,7 @@
 export { AppProviders } from './AppProviders';
 export { goBack } from './goBack';
 export { HeaderSlots, type HeaderSlotValues } from './HeaderSlots';
+export { useKeyboardIsUp } from './keyboardAware';
 export { MainTabs } from './MainTabs';
 export { Page } from './Page';
 export { SideMenu, type MenuItem } from './SideMenu';

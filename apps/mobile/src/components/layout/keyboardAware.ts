@@ -1,1 +1,7 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
 export { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+export function useKeyboardIsUp(): boolean {
+  return useKeyboardState((keyboard) => keyboard.isVisible);
+}

@@ -1,7 +1,7 @@
 import type { Visit } from '@crm/domain';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardIsUp } from '@/components/layout';
 import { Box, Button, TextLink } from '@/components/ui';
 import { useAccount } from '@/store';
 import { checkIn } from '../visiting';
@@ -20,7 +20,7 @@ export function RepFooter({
 }: Props & { onOpen: (id: string) => void }): ReactElement {
   const account = useAccount();
   const { status } = visit;
-  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
+  const typing = useKeyboardIsUp();
   return (
     <>
       {typing && (
