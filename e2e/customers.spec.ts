@@ -3,6 +3,7 @@ import {
   button,
   expect,
   expectAccessible,
+  pick,
   signIn,
   tab,
   test,
@@ -89,6 +90,7 @@ test('a manager searches, filters and reassigns several customers with their wor
   }
   await choose(page, 'Mechanical (0)');
   await button(page, 'Clear search and filters').click();
+  await expect(page.getByRole('searchbox')).toHaveValue('');
   await page.getByRole('checkbox', { name: 'Not visited in 30+ days (2)' }).click();
   await choose(page, 'Mechanical (1)');
   await expectShops(page, ['Northside']);
@@ -109,6 +111,25 @@ test('a manager searches, filters and reassigns several customers with their wor
   await expect(page.getByText('No customers match')).toBeVisible();
   await expect.poll(async () => (await casey.get('/customers')).items.length).toBe(2);
   expect((await casey.get('/visits')).items).toMatchObject([{ id: planned.id }]);
+});
+
+test('a deactivated rep’s task is unassigned until its customer is given to another', async ({
+  page,
+  dealership: { manager, rep, addMember, createCustomer },
+}) => {
+  const casey = await addMember('Casey Lund');
+  const { id: customerId } = await createCustomer();
+  const task = await rep.post('/tasks', { customerId, title: 'Send quote', dueDate: '2099-01-01' });
+  await manager.patch(`/members/${rep.id}`, { active: false });
+  await signIn(page, manager);
+  await page.goto(`/tasks/${task.id}`);
+  await expect(button(page, 'Assignee: unassigned')).toBeVisible();
+
+  await page.goto(`/customers/${customerId}`);
+  await button(page, 'Reassign').click();
+  await pick(page, 'Assigned rep', 'Casey Lund');
+  await button(page, 'Reassign').last().click();
+  await expect.poll(async () => (await casey.get('/tasks')).items).toMatchObject([{ id: task.id }]);
 });
 
 test('a long list keeps its place, and draws no more rows, under another screen', async ({
@@ -145,6 +166,7 @@ test('a rep edits a customer and its contacts, offline too', async ({
   await textBox(page, 'Account number').fill('ab-7');
   await button(page, 'Save').click();
   await expect(page.getByText('Account number ab-7 is already in use')).toBeVisible();
+  await expectAccessible(page);
   await textBox(page, 'Account number').fill('AB-8');
   await button(page, 'Save').click();
   await expect(page.getByText('Account AB-8')).toBeVisible();
@@ -158,6 +180,7 @@ test('a rep edits a customer and its contacts, offline too', async ({
   await button(page, 'Save').click();
   await button(page, 'Edit Dana Ortiz').click();
   await textBox(page, 'Role').fill('Estimator');
+  await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(page.getByText('Estimator')).toBeVisible();
   await expectAccessible(page);

@@ -44,8 +44,8 @@ test('check 1: a new user creates a dealership, becomes its manager and finds ev
     Customers: 'Add your first customer',
     Insights: 'No sales data yet — import to begin',
   };
-  for (const [tab, text] of Object.entries(emptyStates)) {
-    await tab(page, tab).click();
+  for (const [name, text] of Object.entries(emptyStates)) {
+    await tab(page, name).click();
     await expect(shown(page, text)).toBeVisible();
   }
   await tap(page, 'Menu');

@@ -134,6 +134,7 @@ test('issues are filtered, commented on, reassigned and closed', async ({ page, 
   await expect.poll(async () => (await manager.get('/issue-comments')).items).toHaveLength(1);
 
   await page.getByText('Edit or reassign').click();
+  await expectAccessible(page);
   await pick(page, 'Assignee', manager.displayName);
   await button(page, 'Save issue').click();
   await expect(page.getByText('Assignee: Morgan Hale')).toBeVisible();

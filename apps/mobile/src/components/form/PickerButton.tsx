@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Keyboard, Pressable } from 'react-native';
+import { Keyboard } from 'react-native';
 import { AppText, Icon, Tappable, type IconName } from '../ui';
 
 type Props = {

@@ -1,6 +1,6 @@
 import { mayBeAssigned } from '@crm/domain';
 import type { ReactElement } from 'react';
-import type { Control, FieldValues, Path } from 'react-hook-form';
+import { useWatch, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { PickerField } from '@/components/form';
 import { useMe, useRecord } from '@/store';
 import { useTeamOptions } from '../hooks/useTeamOptions';
@@ -19,5 +19,7 @@ export function AssigneeField<Values extends FieldValues>({
   const me = useMe();
   const customer = useRecord('customers', customerId) ?? null;
   const options = useTeamOptions((member) => mayBeAssigned(member, customer, me));
-  return <PickerField {...field} label="Assignee" options={options} />;
+  const holder = useRecord('members', useWatch(field));
+  const placeholder = holder?.active === false ? 'unassigned' : undefined;
+  return <PickerField {...field} label="Assignee" options={options} placeholder={placeholder} />;
 }
