@@ -1,14 +1,17 @@
 import type { Page } from '@playwright/test';
-import { button, expect, expectAccessible, radio, signIn, test, type Dealership } from './support';
-import { expectVisit, notesBox, shown, standAt, startVisit, tap } from './support/visits';
+import { expect, expectAccessible, signIn, test } from './support';
+import {
+  expectVisit,
+  notesBox,
+  openFromToday,
+  plannedVisit,
+  shown,
+  standAt,
+  startVisit,
+  tap,
+} from './support/visits';
 
 const daysAgo = (days: number) => new Date(Date.now() - days * 86_400_000).toISOString();
-const openFromToday = (page: Page, shop: string) => tap(page, new RegExp(`${shop}.*Planned`));
-
-async function plannedVisit(dealership: Dealership, fields: object = {}) {
-  const customer = await dealership.createCustomer(fields);
-  return { customer, visit: await dealership.addVisit(customer) };
-}
 
 async function checkOut(page: Page, outcome = 'Productive') {
   await tap(page, outcome, 'radio');
@@ -64,46 +67,6 @@ test('check 5: a check-in 2 km away warns and stores the distance, and the next 
   await expect(page).toHaveURL(`/visits/${near.visit.id}`);
   await tap(page, 'Back');
   await expect(page).toHaveURL('/');
-});
-
-test.describe('by touch', () => {
-  test.use({ hasTouch: true });
-
-  test('a main button acts once, and not when the finger slides off it', async ({
-    page,
-    context,
-    dealership,
-  }) => {
-    const { visit } = await plannedVisit(dealership);
-    await plannedVisit(dealership, { name: 'Canal Motors' });
-    await standAt(page, 0);
-    await signIn(page, dealership.rep);
-    await openFromToday(page, 'Harbor Collision');
-
-    const { x, y } = (await button(page, 'Check in').boundingBox())!;
-    const screen = await context.newCDPSession(page);
-    const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...heights: number[]) =>
-      screen.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints: heights.map((height) => ({ x: x + 40, y: height })),
-      });
-    await touch('touchStart', y + 20);
-    await touch('touchMove', y - 100);
-    await touch('touchEnd');
-
-    await button(page, 'Check in').tap();
-    await notesBox(page).fill('Wants four rotors.');
-    await radio(page, 'Productive').tap();
-    await notesBox(page).tap();
-    await button(page, 'Check out').tap();
-    await expectVisit(dealership.rep, visit).toMatchObject({
-      status: 'completed',
-      notes: 'Wants four rotors.',
-    });
-    // A second press would have landed on the button that took its place.
-    await expect(button(page, 'Next: Canal Motors')).toBeVisible();
-    await expect(notesBox(page)).not.toBeFocused();
-  });
 });
 
 test('check 6: check-out is blocked without an outcome, and then sets the last visit', async ({
@@ -342,10 +305,19 @@ test('a check-in held up by a visit open on another device asks for its outcome'
   await tap(page, 'Check in');
   await notesBox(page).fill('Typed before the question');
 
+  // The question waits for a sheet that is open, over which iOS would refuse to show it.
+  await checkOut(page, 'Rescheduled');
+  const pulled = page.waitForResponse('**/api/sync*');
   await context.setOffline(false);
+  await pulled;
+  await page.waitForTimeout(1000);
+  await expect(page.getByText('has been open')).toHaveCount(0);
+  await tap(page, 'Close');
+
   await expect(shown(page, 'The visit to Canal Motors has been open')).toBeVisible();
-  await tap(page, 'Productive');
-  await expectVisit(rep, elsewhere.visit).toMatchObject({ status: 'completed' });
+  await tap(page, 'Rescheduled');
+  await tap(page, 'Reschedule');
+  await expectVisit(rep, elsewhere.visit).toMatchObject({ outcome: 'rescheduled' });
   await expectVisit(rep, here.visit).toMatchObject({
     status: 'in_progress',
     checkInDistanceM: 20,
@@ -385,8 +357,34 @@ test('a manager reads how a visit went and closes one left open', async ({ page,
   await tap(page, 'Close this visit');
   await tap(page, 'No contact');
   await expect(shown(page, 'Closed by Morgan Hale')).toBeVisible();
+  await expect(shown(page, /^No contact$/)).toBeVisible();
   await expect(page.getByRole('group', { name: 'Step 3 of 3: Done' })).toContainText(/\d:\d\d/);
   await expectVisit(manager, visit).toMatchObject({ outcome: 'no_contact', closedBy: manager.id });
+});
+
+test('a manager sees each other location result in the rep’s words', async ({
+  page,
+  dealership,
+}) => {
+  const { rep, manager } = dealership;
+  const fix = { checkInLat: 42, checkInLng: -87 };
+  await signIn(page, manager);
+  for (const [words, location, shop] of [
+    [/At the shop.*500 m away/, { ...fix, checkInDistanceM: 500 }],
+    [/About 900 m.*off by 2,000 m/, { ...fix, checkInDistanceM: 900, checkInAccuracyM: 2000 }],
+    [/Distance unknown/, fix, { lat: null, lng: null }],
+    [/location unavailable.*declined/, { checkInNoFixReason: 'denied' }],
+    [/location unavailable.*blocked/, { checkInNoFixReason: 'denied_for_good' }],
+    [/location unavailable.*turned off/, { checkInNoFixReason: 'services_off' }],
+    [/location unavailable.*in time/, { checkInNoFixReason: 'no_fix_in_time' }],
+    [/location unavailable.*not answered/, { checkInNoFixReason: 'prompt_unanswered' }],
+  ] as [RegExp, object, object?][]) {
+    const { visit } = await plannedVisit(dealership, shop);
+    await startVisit(rep, visit, location);
+    await rep.patch(`/visits/${visit.id}`, { status: 'completed', outcome: 'productive' });
+    await page.goto(`/visits/${visit.id}`);
+    await expect(shown(page, words)).toBeVisible();
+  }
 });
 
 test('a planned visit can be edited, rescheduled, cancelled or deleted', async ({
@@ -401,6 +399,7 @@ test('a planned visit can be edited, rescheduled, cancelled or deleted', async (
   await openFromToday(page, 'Canal Motors');
   await tap(page, 'Edit');
   await expect(page).toHaveURL(`/visits/${deleted.visit.id}/edit`);
+  await expectAccessible(page);
   await tap(page, 'Back');
   await tap(page, 'Delete');
   await tap(page, 'Keep it');

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   AppText,
@@ -9,7 +9,7 @@ import {
   Icon,
   IconButton,
   IconDisc,
-  Scrim,
+  Panel,
   StatusPill,
   Tappable,
   type ActionTile,
@@ -44,15 +44,7 @@ export function SideMenu({
     action();
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label="Menu"
-      onRequestClose={onClose}
-    >
-      <Scrim onPress={onClose} />
+    <Panel label="Menu" onClose={onClose}>
       <Box
         className="relative w-5/6 max-w-xs flex-1 bg-surface"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
@@ -96,6 +88,6 @@ export function SideMenu({
           />
         </ScrollView>
       </Box>
-    </Modal>
+    </Panel>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/theme';
 import { AppText } from './AppText';
 import { Box } from './elements/elements';
 import { IconButton } from './IconButton';
-import { Scrim } from './Scrim';
+import { Panel } from './Panel';
 
 type Props = {
   visible: boolean;
@@ -29,15 +29,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <Scrim onPress={onClose} />
+    <Panel label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"
@@ -66,6 +58,6 @@ export function Sheet({
           {footer ? <Box className="gap-2 px-gutter pb-4">{footer}</Box> : null}
         </Box>
       </KeyboardAvoidingView>
-    </Modal>
+    </Panel>
   );
 }

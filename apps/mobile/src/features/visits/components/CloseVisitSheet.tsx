@@ -32,17 +32,6 @@ export function CloseVisitSheet(props: Props): ReactElement {
     else if (!(await attempt(() => finish(outcome)))) onClose();
   };
 
-  if (dating) {
-    return (
-      <DateSheet
-        visit={visit}
-        title="New date"
-        confirmLabel="Reschedule"
-        onChoose={(at) => finish('rescheduled', at)}
-        onClose={() => setDating(false)}
-      />
-    );
-  }
   return (
     <Sheet
       visible
@@ -63,6 +52,15 @@ export function CloseVisitSheet(props: Props): ReactElement {
         The visit to {visit.customerName} has been open since{' '}
         {formatDayTime(visit.checkInAt ?? visit.scheduledAt)}. {message}
       </AppText>
+      {dating && (
+        <DateSheet
+          visit={visit}
+          title="New date"
+          confirmLabel="Reschedule"
+          onChoose={(at) => finish('rescheduled', at)}
+          onClose={() => setDating(false)}
+        />
+      )}
     </Sheet>
   );
 }
