@@ -241,7 +241,7 @@ test('photos survive a reload in a draft, and while queued offline', async ({
   const [{ photoIds }] = await issuesOf(rep);
   const replies = await Promise.all(photoIds.map((id: string) => download(server.url, rep, id)));
   expect(replies.map(({ status }) => status)).toEqual([200, 200]);
-  await button(page, 'Open photo 2').click();
+  await button(page, 'Photo 2').click();
   await expect(page.getByRole('heading', { name: 'Photo 2 of 2' })).toBeVisible();
 });
 

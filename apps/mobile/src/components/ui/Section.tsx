@@ -15,7 +15,7 @@ export function Section({ title, action, children }: Props): ReactElement {
         </AppText>
         {action && (
           <Box className="-my-2">
-            <TextLink {...action} />
+            <TextLink {...action} atEnd />
           </Box>
         )}
       </Box>

@@ -13,12 +13,8 @@ export function PhotoGallery({ ids, onRemove }: Props): ReactElement | null {
     <Box className="flex-row flex-wrap gap-2">
       {ids.map((id) => (
         <Box key={id} className="relative">
-          <Tappable
-            role="button"
-            onPress={() => setOpenId(id)}
-            className="active:opacity-60"
-          >
-            <StoredImage id={id} label={`Open photo ${numberOf(id)}`} className="h-28 w-28" />
+          <Tappable role="button" onPress={() => setOpenId(id)} className="active:opacity-60">
+            <StoredImage id={id} label={`Photo ${numberOf(id)}`} className="h-28 w-28" />
           </Tappable>
           {onRemove && (
             <Box className="absolute right-0 top-0 rounded-bl-control bg-surface opacity-90">
