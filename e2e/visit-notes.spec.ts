@@ -53,6 +53,29 @@ test('notes in any script survive a closed page, and the line says how far they 
   await expectVisit(dealership.rep, visit).toMatchObject({ notes: `${text}last word` });
 });
 
+test('leaving the box or the tab stores the text at once, with no timer', async ({
+  page,
+  context,
+  dealership,
+}) => {
+  await openEditor(page, dealership);
+  await context.setOffline(true);
+  const ways = {
+    blur: 'document.activeElement.blur()',
+    hide: `Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }))`,
+  };
+  for (const [way, leave] of Object.entries(ways)) {
+    await notesBox(page).focus();
+    const stored = await page.evaluate(`
+      document.execCommand('insertText', false, 'before ${way}');
+      ${leave};
+      JSON.stringify(localStorage);
+    `);
+    expect(stored).toContain(`before ${way}`);
+  }
+});
+
 test('slow replies and another device’s words leave the cursor alone, and all words are kept', async ({
   page,
   dealership,

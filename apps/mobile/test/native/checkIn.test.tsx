@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { router } from 'expo-router';
 import { useSyncExternalStore } from 'react';
-import { Keyboard, Linking, Platform } from 'react-native';
+import { AppState, Keyboard, Linking, Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { HeldText } from '@/components/form';
+import { HeldText } from '@/components/ui';
 import { STAND_IN_URL, StandIn } from '@/services/api/standIn';
 import { thisDevice } from '@/services/thisDevice';
 import { Session } from '@/store';
@@ -64,7 +65,8 @@ async function openVisit() {
   const ids: string[] = [];
   for (const name of ['Harbor Collision', 'Canal Motors']) {
     const shop = { name, type: 'collision', accountNo: name, lat: 0, lng: 0 };
-    const { id: customerId } = await api.post<any>('/customers', shop);
+    const ways = { address: '4th & Canal #2', phone: '(312) 555-0142 ext. 7' };
+    const { id: customerId } = await api.post<any>('/customers', { ...shop, ...ways });
     ids.push((await api.post<any>('/visits', { customerId, scheduledAt: new Date() })).id);
   }
   renderApp(`/visits/${ids[0]}`);
@@ -317,4 +319,65 @@ test('the keyboard gets the buttons’ room, and they return with the outcome st
     outcome: 'no_contact',
     notes: 'Needs four rotors 👍 today',
   });
+});
+
+describe('typed notes reach the phone’s storage', () => {
+  async function type() {
+    await openVisit();
+    await checkIn();
+    press('Productive', 'radio');
+    fireEvent.changeText(screen.getByLabelText('Notes'), 'Four rotors');
+    await wait(0);
+    expect(await onDisk()).not.toContain('Four rotors');
+  }
+  const onDisk = async () => String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const background = () =>
+    act(() => {
+      for (const [, tell] of jest.mocked(AppState.addEventListener).mock.calls) tell('background');
+    });
+
+  test.each([
+    ['blur', () => fireEvent(screen.getByLabelText('Notes'), 'blur')],
+    ['leaving the screen', () => act(() => router.replace('/sync'))],
+    ['backgrounding', background],
+    ['check-out', () => press('Check out')],
+  ])('at once on %s', async (_, leave) => {
+    jest.mocked(AppState.addEventListener).mockClear();
+    await type();
+    await leave();
+    await wait(0);
+    expect(await onDisk()).toContain('Four rotors');
+  });
+
+  test('within 300 ms otherwise', async () => {
+    await type();
+    await wait(299);
+    expect(await onDisk()).toContain('Four rotors');
+  });
+});
+
+test('a double tap on the next stop does not check in there', async () => {
+  const { stored } = await openVisit();
+  const tapAt = async (timestamp: number, name: string) => {
+    const nativeEvent = { pageX: 200, pageY: 800, timestamp };
+    fireEvent.press(screen.getByRole('button', { name }), { nativeEvent });
+    await wait(100);
+  };
+  await checkIn();
+  press('Productive', 'radio');
+  await tapAt(1000, 'Check out');
+  await tapAt(2000, 'Next: Canal Motors');
+  await tapAt(2200, 'Check in');
+  expect(await stored(1)).toMatchObject({ status: 'planned' });
+  await tapAt(3000, 'Check in');
+  expect(await stored(1)).toMatchObject({ status: 'in_progress' });
+});
+
+test('the shop’s number is dialled, and its address opens in the phone’s own maps app', async () => {
+  const open = jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue(true);
+  await openVisit();
+  press(/^Call Harbor Collision/, 'link');
+  press(/open in maps$/, 'link');
+  const maps = Platform.OS === 'ios' ? 'maps:' : 'geo:0,0';
+  expect(open.mock.calls).toEqual([['tel:3125550142,7'], [`${maps}?q=4th%20%26%20Canal%20%232`]]);
 });

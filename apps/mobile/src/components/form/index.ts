@@ -2,8 +2,6 @@ export { ChoiceField } from './ChoiceField';
 export { DateTimeField } from './DateTimeField';
 export { DateTimeInput } from './DateTimeInput';
 export { FieldFrame } from './FieldFrame';
-export { HeldText } from './HeldText';
-export { HeldTextInput } from './HeldTextInput';
 export { NumberField } from './NumberField';
 export { PickerButton } from './PickerButton';
 export { PickerField } from './PickerField';

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { sizes } from '@/theme';
 import { ADD_BUTTON_ROOM } from './AddButton';
 import { Box } from './elements/elements';
@@ -18,13 +18,17 @@ type Props<Item> = {
   dense?: boolean;
   /** Where rows differ in shape, each is reused only for its own kind. */
   kindOf?: (item: Item) => string;
+  /** Until it is scrolled, draws no rows beyond those in view: each keystroke redraws them all. */
+  searched?: boolean;
   /** The row at the top when the list first shows. */
   startAt?: number;
   ref?: Ref<FlashListRef<Item>>;
 };
 
-/** As on a phone. A browser's default is twice this, and each search would redraw those rows too. */
+/** As on a phone. A browser's default is twice this. */
 const DRAW_DISTANCE = 250;
+/** Drawn this far, there is always a row partly out of view for the Tab key to scroll to. */
+const ROW_GAP = 12;
 const CONTENT = { paddingHorizontal: sizes.gutter, paddingBottom: ADD_BUTTON_ROOM };
 // FlashList would otherwise hold on to the first row and hide rows that a filter puts above it.
 const NO_ANCHOR = { disabled: true };
@@ -41,16 +45,17 @@ export function LongList<Item>({
   refreshing = false,
   dense = false,
   kindOf,
+  searched = false,
   startAt,
   ref,
 }: Props<Item>): ReactElement {
+  const [drawsAhead, setDrawsAhead] = useState(!searched);
   return (
     <FlashList
       ref={ref}
-      // public/index.html finds the list by this.
-      testID="long-list"
       data={items}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawsAhead ? DRAW_DISTANCE : ROW_GAP}
+      onScroll={drawsAhead ? undefined : () => setDrawsAhead(true)}
       getItemType={kindOf}
       initialScrollIndex={startAt}
       keyExtractor={keyOf}

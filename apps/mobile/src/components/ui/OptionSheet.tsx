@@ -1,11 +1,11 @@
 import { searchable } from '@crm/domain';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { AppText } from './AppText';
 import { Box, Tappable } from './elements/elements';
 import { Icon } from './Icon';
 import { LongList } from './LongList';
 import { NothingYet } from './NothingYet';
-import { SearchField } from './SearchField';
+import { SearchField, useSearchText } from './SearchField';
 import { Sheet } from './Sheet';
 
 export type Option = { value: string; label: string; detail?: string };
@@ -33,7 +33,7 @@ export function OptionSheet({
   onPick,
   onClose,
 }: Props): ReactElement {
-  const [query, setQuery] = useState('');
+  const [text, query] = useSearchText();
   const searchTexts = useMemo(
     () => options.map(({ label, detail = '' }) => searchable(`${label} ${detail}`)),
     [options],
@@ -70,7 +70,7 @@ export function OptionSheet({
   return (
     <Sheet visible title={title} onClose={onClose} scroll={false}>
       <Box className="px-gutter">
-        <SearchField label="Search" value={query} onChange={setQuery} />
+        <SearchField label="Search" text={text} />
       </Box>
       <LongList
         dense

@@ -1,38 +1,49 @@
-import type { ReactElement } from 'react';
-import { TextInput } from 'react-native';
+import {
+  startTransition,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
 import { colors } from '@/theme';
 import { Box } from './elements/elements';
+import { HeldText } from './HeldText';
+import { HeldTextInput } from './HeldTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-type Props = {
-  label: string;
-  value: string;
-  onChange: (text: string) => void;
-  placeholder?: string;
-};
+/** A `SearchField`'s text, and the query that follows it. A letter never waits for its results. */
+export function useSearchText(): [text: HeldText, query: string] {
+  const [text] = useState(() => new HeldText(''));
+  const [query, setQuery] = useState('');
+  useLayoutEffect(() => text.subscribe(() => startTransition(() => setQuery(text.get()))), [text]);
+  return [text, query];
+}
 
-export function SearchField({ label, value, onChange, placeholder = label }: Props): ReactElement {
+type Props = { label: string; text: HeldText; placeholder?: string };
+
+export function SearchField({ label, text, placeholder }: Props): ReactElement {
+  const empty = useSyncExternalStore(text.subscribe, () => text.get() === '');
   return (
     <Box className="relative justify-center">
-      <TextInput
+      <HeldTextInput
         role="searchbox"
         aria-label={label}
-        value={value}
-        onChangeText={onChange}
-        placeholder={placeholder}
+        held={text}
+        onChangeText={(typed) => text.set(typed)}
+        placeholder={placeholder ?? label}
         placeholderTextColor={colors.muted}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className={`min-h-control rounded-control border border-line bg-surface pl-10 font-regular text-[16px] text-ink web:outline-brand ${value ? 'pr-touch' : 'pr-3'}`}
+        className={`min-h-control rounded-control border border-line bg-surface pl-10 font-regular text-[16px] text-ink web:outline-brand ${empty ? 'pr-3' : 'pr-touch'}`}
       />
       <Box className="pointer-events-none absolute left-3">
         <Icon name="search-outline" />
       </Box>
-      {value !== '' && (
+      {!empty && (
         <Box className="absolute right-0">
-          <IconButton icon="close" label="Clear search" onPress={() => onChange('')} />
+          <IconButton icon="close" label="Clear search" onPress={() => text.set('')} />
         </Box>
       )}
     </Box>

@@ -1,10 +1,9 @@
 import { CUSTOMER_TYPES, NOT_VISITED_DAYS } from '@crm/domain';
 import type { ReactElement } from 'react';
-import { FilterPills, Pill, PillRow } from '@/components/ui';
+import { FilterPills, Pill, PillRow, SearchField } from '@/components/ui';
 import { RepFilter, SHOP_TYPES } from '@/features/directory';
 import { useIsManager } from '@/store';
 import type { ShopSearch } from '../hooks/useShopSearch';
-import { ShopSearchField } from './ShopSearchField';
 
 type Props = { search: ShopSearch };
 
@@ -14,7 +13,11 @@ export function ShopFilters({ search }: Props): ReactElement {
   const anyArchived = filters.archived || search.all.some((customer) => customer.archived);
   return (
     <>
-      <ShopSearchField key={search.clearings} onSearch={search.setQuery} />
+      <SearchField
+        label="Search customers"
+        placeholder="Name, account, contact…"
+        text={search.text}
+      />
       <FilterPills
         label="Type"
         options={[null, ...CUSTOMER_TYPES].map((type) => ({

@@ -10,12 +10,11 @@ import {
   type FilteredCustomers,
 } from '@crm/domain';
 import { useEffect, useMemo, useState } from 'react';
+import { useSearchText, type HeldText } from '@/components/ui';
 import { useRecords, useToday } from '@/store';
 
 export type ShopSearch = {
-  /** Rises with each `clear`. */
-  clearings: number;
-  setQuery: (query: string) => void;
+  text: HeldText;
   filters: CustomerFilters;
   changeFilters: (change: Partial<CustomerFilters>) => void;
   clear: () => void;
@@ -33,8 +32,7 @@ function lazily(build: () => CustomerIndex): () => CustomerIndex {
 }
 
 export function useShopSearch(): ShopSearch {
-  const [query, setQuery] = useState('');
-  const [clearings, setClearings] = useState(0);
+  const [text, query] = useSearchText();
   const [filters, setFilters] = useState(NO_CUSTOMER_FILTERS);
   const customers = useRecords('customers');
   const contacts = useRecords('contacts');
@@ -59,13 +57,11 @@ export function useShopSearch(): ShopSearch {
   );
 
   return {
-    clearings,
-    setQuery,
+    text,
     filters,
     changeFilters: (change) => setFilters({ ...filters, ...change }),
     clear() {
-      setQuery('');
-      setClearings(clearings + 1);
+      text.set('');
       setFilters(NO_CUSTOMER_FILTERS);
     },
     all,

@@ -30,7 +30,7 @@ export function ShopListScreen(): ReactElement {
       {isManager && <ListTools shops={search.shops} selection={selection} />}
     </>
   );
-  const reassignButton = (
+  const reassignButton = ids && (
     <Button
       label={`Reassign ${countOf(chosen.length, 'customer')}`}
       disabled={chosen.length === 0}
@@ -39,14 +39,9 @@ export function ShopListScreen(): ReactElement {
   );
 
   return (
-    <Page
-      tab
-      title="Customers"
-      scroll={false}
-      add={ids ? undefined : ADD}
-      footer={ids && reassignButton}
-    >
+    <Page tab title="Customers" scroll={false} add={ids ? undefined : ADD} footer={reassignButton}>
       <LongList
+        searched
         items={search.shops}
         keyOf={(customer) => customer.id}
         renderItem={(customer) => (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { HeldTextInput } from '@/components/form';
+import { HeldTextInput } from '@/components/ui';
 import { colors, fontFamily, radius, typeScale } from '@/theme';
 import { useNotesText } from '../hooks/useNotesText';
 import { NotesStatusLine } from './NotesStatusLine';

@@ -1,8 +1,14 @@
 import { characterCount, LIMITS } from '@crm/domain';
 import { router } from 'expo-router';
 import { useSyncExternalStore, type ReactElement } from 'react';
-import type { HeldText } from '@/components/form';
-import { AppText, Box, IconLine, type IconName, type TextTone } from '@/components/ui';
+import {
+  AppText,
+  Box,
+  IconLine,
+  type HeldText,
+  type IconName,
+  type TextTone,
+} from '@/components/ui';
 import { countOf } from '@/services/format';
 import { notesStatusIn, useAccountState, type NotesStatus } from '@/store';
 

@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
-import { HeldText } from '@/components/form';
+import { HeldText } from '@/components/ui';
 import { notesStatusIn, rowOf, tableOf, useAccount, useAccountState } from '@/store';
 
 export interface NotesText {

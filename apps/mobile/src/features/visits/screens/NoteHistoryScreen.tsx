@@ -1,14 +1,22 @@
-import { Refusal, searchable, type VisitNote } from '@crm/domain';
+import { Refusal, type VisitNote } from '@crm/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Page } from '@/components/layout';
-import { AppText, LongList, NothingYet, Notice, SearchField, SkeletonRows } from '@/components/ui';
+import {
+  AppText,
+  LongList,
+  NothingYet,
+  Notice,
+  SearchField,
+  SkeletonRows,
+  useSearchText,
+} from '@/components/ui';
 import { RecordMissing } from '@/features/directory';
 import { countOf } from '@/services/format';
 import { useAccount, useFetched, useRecord } from '@/store';
 import { NoteCard } from '../components/NoteCard';
 import { useCustomerNotes } from '../hooks/useCustomerNotes';
-import { searchWords } from '../noteSearch';
+import { useNoteSearch } from '../hooks/useNoteSearch';
 
 export function NoteHistoryScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -18,14 +26,8 @@ export function NoteHistoryScreen(): ReactElement {
     api.list<VisitNote>(`/customers/${encodeURIComponent(id)}/notes`),
   );
   const notes = useCustomerNotes(id, { fetched: history.answer });
-  const [query, setQuery] = useState('');
-  const searched = useDeferredValue(query);
-  const words = useMemo(() => searchWords(searched), [searched]);
-  const texts = useMemo(() => notes.map((note) => searchable(note.text)), [notes]);
-  const found = useMemo(
-    () => notes.filter((_, index) => words.every((word) => texts[index]?.includes(word))),
-    [notes, texts, words],
-  );
+  const [text, query] = useSearchText();
+  const { words, found } = useNoteSearch(notes, query);
 
   if (history.error instanceof Refusal || (!customer && !history.answer)) {
     return <RecordMissing title="Customer" fetched={history} />;
@@ -35,7 +37,7 @@ export function NoteHistoryScreen(): ReactElement {
       <NothingYet
         icon="search-outline"
         title="No note has those words"
-        action={{ label: 'Show all notes', onPress: () => setQuery('') }}
+        action={{ label: 'Show all notes', onPress: () => text.set('') }}
       />
     ) : (
       <NothingYet
@@ -56,7 +58,7 @@ export function NoteHistoryScreen(): ReactElement {
             <AppText role="heading" variant="title">
               {customer?.name}
             </AppText>
-            <SearchField label="Search notes" value={query} onChange={setQuery} />
+            <SearchField label="Search notes" text={text} />
             {history.error ? (
               <Notice
                 kind="warning"

@@ -3,7 +3,11 @@ import { TextInput } from 'react-native';
 import type { HeldTextInputProps } from './HeldText';
 
 /** The browser shows typing by itself, so React draws nothing for a keystroke. */
-export function HeldTextInput({ held, ...input }: HeldTextInputProps): ReactElement {
+export function HeldTextInput({
+  held,
+  className = '',
+  ...input
+}: HeldTextInputProps): ReactElement {
   const ref = useRef<TextInput>(null);
   const [first] = useState(held.get);
   useLayoutEffect(
@@ -21,7 +25,7 @@ export function HeldTextInput({ held, ...input }: HeldTextInputProps): ReactElem
         {...input}
         ref={ref}
         defaultValue={first}
-        className="block w-full [contain:strict]"
+        className={`block w-full [contain:strict] ${className}`}
       />
     </div>
   );

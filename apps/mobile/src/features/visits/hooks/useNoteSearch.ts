@@ -1,0 +1,15 @@
+import { searchable, type VisitNote } from '@crm/domain';
+import { useDeferredValue, useMemo } from 'react';
+import { searchWords } from '../noteSearch';
+
+/** The words of `query`, and the notes that hold them all. */
+export function useNoteSearch(
+  notes: VisitNote[],
+  query: string,
+): { words: string[]; found: VisitNote[] } {
+  const searched = useDeferredValue(query);
+  const words = useMemo(() => searchWords(searched), [searched]);
+  const texts = useMemo(() => notes.map((note) => searchable(note.text)), [notes]);
+  const found = notes.filter((_, index) => words.every((word) => texts[index]?.includes(word)));
+  return { words, found };
+}
