@@ -147,6 +147,9 @@ test('a long list keeps its place, and draws no more rows, under another screen'
   expect(await page.getByText('Never visited').count()).toBeLessThan(40);
   await button(page, 'Back').click();
   await expect(button(page, /Shop 120/)).toBeInViewport();
+  // Today lies under this tab, where the Tab key must not reach.
+  await expect(page.getByText('Hi, Riley Stone')).toBeAttached();
+  await expect(page.getByText('Hi, Riley Stone')).toBeHidden();
 });
 
 test('a rep edits a customer and its contacts, offline too', async ({

@@ -7,13 +7,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { enableScreens } from 'react-native-screens';
 import { fontFiles, paperTheme } from '@/theme';
 import { ConfirmHost, Icon, ToastHost, type IconName } from '../ui';
 
 void preventAutoHideAsync();
-// Off by default in a browser, where the Tab key would then reach the tabs that are not showing.
-if (Platform.OS === 'web') enableScreens();
 
 const paperSettings = {
   // In a browser the ripple measures the page at each press. A button dims there instead.

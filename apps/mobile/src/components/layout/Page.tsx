@@ -43,7 +43,8 @@ export function Page({
   const homeBar = tab ? 0 : insets.bottom;
 
   return (
-    <Box className="flex-1 bg-page" style={{ paddingBottom: footer ? 0 : homeBar }}>
+    // public/index.html finds a page by its class.
+    <Box className="page flex-1 bg-page" style={{ paddingBottom: footer ? 0 : homeBar }}>
       <TopBar title={title} tab={tab} onBack={onBack} />
       <Box className="relative flex-1">
         {scroll ? (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { colors, tones, type Tone } from '@/theme';
+import type { Tone } from '@/theme';
 import { TextRun } from './elements/elements';
 import type { TextRunProps } from './elements/types';
 
@@ -15,9 +15,18 @@ const VARIANTS = {
 
 export type TextTone = Tone | 'ink' | 'muted' | 'brand' | 'white';
 
-export function toneColor(tone: TextTone): string {
-  return tone in tones ? tones[tone as Tone].ink : colors[tone as Exclude<TextTone, Tone>];
-}
+export const TEXT_COLORS: Record<TextTone, string> = {
+  ink: 'text-ink',
+  muted: 'text-muted',
+  brand: 'text-brand',
+  white: 'text-white',
+  blue: 'text-blue-ink',
+  green: 'text-green-ink',
+  amber: 'text-amber-ink',
+  red: 'text-red-ink',
+  grey: 'text-grey-ink',
+  purple: 'text-purple-ink',
+};
 
 type Props = TextRunProps & { variant?: keyof typeof VARIANTS; tone?: TextTone };
 
@@ -25,14 +34,7 @@ export function AppText({
   variant = 'body',
   tone = 'ink',
   className = '',
-  style,
   ...rest
 }: Props): ReactElement {
-  return (
-    <TextRun
-      className={`${VARIANTS[variant]} ${className}`}
-      style={{ color: toneColor(tone), ...style }}
-      {...rest}
-    />
-  );
+  return <TextRun className={`${VARIANTS[variant]} ${TEXT_COLORS[tone]} ${className}`} {...rest} />;
 }

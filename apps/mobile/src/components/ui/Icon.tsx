@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { toneColor, type TextTone } from './AppText';
+import { TEXT_COLORS, type TextTone } from './AppText';
 import { TextRun } from './elements/elements';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -21,8 +21,8 @@ export function Icon({
     <TextRun
       aria-hidden
       allowFontScaling={false}
-      className={`web:select-none web:leading-[normal] ${className}`}
-      style={{ fontFamily: FONT, fontSize: size, color: color ?? toneColor(tone) }}
+      className={`web:select-none web:leading-[normal] ${TEXT_COLORS[tone]} ${className}`}
+      style={{ fontFamily: FONT, fontSize: size, ...(color && { color }) }}
     >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </TextRun>

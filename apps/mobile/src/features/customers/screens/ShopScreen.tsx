@@ -1,6 +1,6 @@
 import type { Customer } from '@crm/domain';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Page } from '@/components/layout';
 import { CustomerCampaigns } from '@/features/campaigns';
 import { RecordMissing } from '@/features/directory';
@@ -24,9 +24,9 @@ export function ShopScreen(): ReactElement {
 
 function Shop({ customer }: { customer: Customer }): ReactElement {
   const { id, archived } = customer;
-  const history = useShopHistory(id);
-  const isManager = useIsManager();
   const refresh = usePullToRefresh();
+  // What lies under the contacts follows a frame later, so that the screen opens sooner.
+  const settled = useDeferredValue(customer, null);
   return (
     <Page
       title="Customer"
@@ -37,11 +37,22 @@ function Shop({ customer }: { customer: Customer }): ReactElement {
       <ShopFacts customer={customer} />
       <ShopActions customerId={id} />
       <ShopContacts customerId={id} />
+      {settled && <BelowTheContacts customer={settled} />}
+    </Page>
+  );
+}
+
+function BelowTheContacts({ customer }: { customer: Customer }): ReactElement {
+  const { id } = customer;
+  const history = useDeferredValue(useShopHistory(id));
+  const isManager = useIsManager();
+  return (
+    <>
       <LastNotes customerId={id} />
       <CustomerCampaigns customer={customer} />
       <ShopActivity customerId={id} history={history} />
       <CustomerSales customerId={id} />
       {isManager && <ManagerActions customer={customer} history={history} />}
-    </Page>
+    </>
   );
 }

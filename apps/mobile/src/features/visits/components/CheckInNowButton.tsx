@@ -1,5 +1,5 @@
 import type { Customer, Visit } from '@crm/domain';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Button } from '@/components/ui';
 import { useAccount, useAccountState } from '@/store';
 import { checkInUnplanned, openVisitIn, showVisit } from '../visiting';
@@ -10,7 +10,8 @@ type Props = { customer: Customer };
 /** Creates and starts an unplanned visit, or leads back to the one in progress at this shop. */
 export function CheckInNowButton({ customer }: Props): ReactElement {
   const account = useAccount();
-  const open = useAccountState(openVisitIn);
+  // The editor is drawn first: by the time this button changes, it is out of sight.
+  const open = useDeferredValue(useAccountState(openVisitIn));
   const isHere = (visit: Visit): boolean => visit.customerId === customer.id;
   if (open && isHere(open)) {
     return (

@@ -42,11 +42,11 @@ function VisitPage({ id, onOpen }: PageProps): ReactElement {
   const mine = visit.repId === me.id;
   const started = visit.checkInAt !== null;
   const hasNotes = editable || started || visit.notes !== '';
-  const footer = mine ? (
-    <RepFooter visit={settled?.status === 'planned' ? settled : visit} onOpen={onOpen} />
-  ) : (
-    visit.status === 'in_progress' && <ManagerFooter visit={visit} />
-  );
+  // The editor comes ahead of the buttons for checking out, too.
+  const buttonsFor = visit.status === 'in_progress' ? settled : visit;
+  const footer = mine
+    ? buttonsFor && <RepFooter visit={buttonsFor} onOpen={onOpen} />
+    : visit.status === 'in_progress' && <ManagerFooter visit={visit} />;
 
   return (
     <Page title="Visit" scrollRef={scroll} footer={!gone && footer}>
