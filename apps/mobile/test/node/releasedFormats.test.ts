@@ -1,14 +1,21 @@
 import { expect, test } from 'vitest';
 import { createTeam, serverForFile } from '../../../server/test/harness';
-import released from './fixtures/phone-0.1.0.json';
+import first from './fixtures/phone-0.1.0.json';
+import second from './fixtures/phone-0.2.0.json';
 import { openApp, overHttp, Phone, smallPhoto } from './support';
 import { titlesOf } from './support/scene';
 
 const server = serverForFile();
 
-// The fixture is what version 0.1.0 left on a phone. Never regenerate it: migrate what it holds.
-test('a phone’s sign-in, queue and drafts from 0.1.0 open whole, and the work arrives', async () => {
-  const { ids, storage } = released;
+// A sign-in, queue and drafts as each release left them. Never regenerate one: migrate what it holds.
+const PHONES = Object.entries({
+  '0.1.0': { ...first, writes: 13 },
+  // Its queued notes have been attempted, so the draft becomes a write of its own.
+  '0.2.0': { ...second, writes: 14 },
+});
+
+test.each(PHONES)('a phone of %s opens whole, and its work arrives', async (_, released) => {
+  const { ids, storage, writes } = released;
   const { rep, ...team } = await createTeam(server);
   await team.addVisit(await team.createCustomer({ id: ids.customer }), { id: ids.visit });
   await team.addCampaign({ id: ids.campaign });
@@ -25,7 +32,7 @@ test('a phone’s sign-in, queue and drafts from 0.1.0 open whole, and the work 
   const notes = 'Wants 40 rotors 🔧 for José. Call on Friday.';
   const visit = { status: 'completed', outcome: 'rescheduled', checkInDistanceM: 11, notes };
   const formDraft = `form/task/new/${ids.visit}`;
-  expect([app.waiting.length, app.state.sync.unreadableWrites]).toEqual([13, 0]);
+  expect([app.waiting.length, app.state.sync.unreadableWrites]).toEqual([writes, 0]);
   expect(app.shown('visits', ids.visit)).toMatchObject(visit);
   expect(app.account.drafts.get(formDraft)).toEqual({ title: 'Order touch-up pai' });
   expect(app.notSent.map(({ subject, refused }) => [subject, refused?.message])).toEqual([
