@@ -5,7 +5,7 @@ const FADE_MS = 500;
 
 let showing = 0;
 
-/** While one is, iOS refuses to show another beside it, and never tries again. One inside it shows. */
+/** While one is, iOS refuses to show another beside it, and never tries again. */
 export function isPanelShowing(): boolean {
   return showing > 0;
 }

@@ -5,7 +5,7 @@ import { formatDayTime } from '@/services/format';
 import { attempt, useAccount } from '@/store';
 import { OUTCOME_LOOKS } from '../constants/looks';
 import { checkOut } from '../visiting';
-import { DateSheet } from './DateSheet';
+import { DateChoice } from './DateChoice';
 
 type Props = {
   visit: Visit;
@@ -32,6 +32,18 @@ export function CloseVisitSheet(props: Props): ReactElement {
     else if (!(await attempt(() => finish(outcome)))) onClose();
   };
 
+  // One sheet for both steps: iOS may refuse to show a second while the first is still leaving.
+  if (dating) {
+    return (
+      <Sheet visible title="New date" onClose={() => setDating(false)}>
+        <DateChoice
+          visit={visit}
+          confirmLabel="Reschedule"
+          onChoose={(at) => finish('rescheduled', at)}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       visible
@@ -52,15 +64,6 @@ export function CloseVisitSheet(props: Props): ReactElement {
         The visit to {visit.customerName} has been open since{' '}
         {formatDayTime(visit.checkInAt ?? visit.scheduledAt)}. {message}
       </AppText>
-      {dating && (
-        <DateSheet
-          visit={visit}
-          title="New date"
-          confirmLabel="Reschedule"
-          onChoose={(at) => finish('rescheduled', at)}
-          onClose={() => setDating(false)}
-        />
-      )}
     </Sheet>
   );
 }
