@@ -23,6 +23,9 @@ export class HeldText {
 }
 
 /** `onChangeText` must put the new text in `held`. */
-export type HeldTextInputProps = Omit<TextInputProps, 'value' | 'defaultValue'> & {
+export type HeldTextInputProps = Omit<
+  TextInputProps,
+  'value' | 'defaultValue' | 'onKeyPress' | 'onSelectionChange'
+> & {
   held: HeldText;
 };
