@@ -1,5 +1,5 @@
 import { searchable, type VisitNote } from '@crm/domain';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { searchWords } from '../noteSearch';
 
 /** The words of `query`, and the notes that hold them all. */
@@ -7,8 +7,7 @@ export function useNoteSearch(
   notes: VisitNote[],
   query: string,
 ): { words: string[]; found: VisitNote[] } {
-  const searched = useDeferredValue(query);
-  const words = useMemo(() => searchWords(searched), [searched]);
+  const words = useMemo(() => searchWords(query), [query]);
   const texts = useMemo(() => notes.map((note) => searchable(note.text)), [notes]);
   const found = notes.filter((_, index) => words.every((word) => texts[index]?.includes(word)));
   return { words, found };
