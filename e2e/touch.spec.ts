@@ -1,6 +1,6 @@
 // What a finger and an on-screen keyboard do differently from a mouse.
 import type { Locator, Page } from '@playwright/test';
-import { button, expect, radio, signIn, test } from './support';
+import { button, expect, radio, signIn, tab, test } from './support';
 import {
   expectVisit,
   notesBox,
@@ -117,6 +117,45 @@ for (const pointer of ['finger', 'mouse'] as const) {
     expect(await rep.get(`/visits/${next.visit.id}`)).toMatchObject({ status: 'planned' });
   });
 }
+
+test('a finger that scrolls a list, or stops it, opens no row', async ({
+  page,
+  context,
+  dealership: { rep, createCustomer },
+}) => {
+  for (let no = 100; no < 180; no++) await createCustomer({ name: `Shop ${no}` });
+  await signIn(page, rep);
+  await tab(page, 'Customers').tap();
+  await expect(button(page, /Shop 103/)).toBeInViewport();
+
+  const screen = await context.newCDPSession(page);
+  let timestamp = Date.now() / 1000;
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...heights: number[]) =>
+    screen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: heights.map((y) => ({ x: 150, y })),
+      timestamp: (timestamp += 0.016),
+    });
+  await touch('touchStart', 700);
+  for (const y of [650, 600, 550, 500, 450]) await touch('touchMove', y);
+  // Sent together, so that the list is still gliding when the finger comes down again.
+  await Promise.all([touch('touchEnd'), touch('touchStart', 300), touch('touchEnd')]);
+
+  await expect(button(page, /Shop 100/)).not.toBeInViewport({ ratio: 1 });
+  await tab(page, 'Today').tap();
+  await expect(page).toHaveURL('/');
+});
+
+test('a finger does not press a disabled button', async ({ page, dealership }) => {
+  await dealership.createCustomer();
+  await signIn(page, dealership.manager);
+  await tab(page, 'Customers').tap();
+  await button(page, 'Select to reassign').tap();
+  await button(page, 'Reassign 0 customers').tap({ force: true });
+  // The sheet would have covered the row.
+  await page.getByRole('checkbox', { name: /Harbor Collision/ }).tap();
+  await expect(button(page, 'Reassign 1 customer')).toBeEnabled();
+});
 
 test('on a small phone, the keyboard leaves the whole editor in view', async ({
   page,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { colors, radius, sizes, tones, typeScale } from '@/theme';
 import type { IconName } from './Icon';
 import { PressedButton } from './PressedButton';
@@ -43,14 +44,15 @@ export function Button({
   disabled,
   spokenLabel,
 }: Props): ReactElement {
+  // Paper's button is slow to draw, and a new handler is no reason to.
+  const press = useLatestCallback(onPress);
   const height = (large ? LARGE_HEIGHT : sizes.control) - (variant === 'secondary' ? OUTLINE : 0);
   return (
     <PressedButton
       {...VARIANTS[variant]}
       icon={loading ? spinner : icon}
       disabled={disabled}
-      onPress={loading ? undefined : onPress}
-      atLift={large}
+      onPress={loading ? undefined : press}
       accessibilityLabel={spokenLabel ?? label}
       style={{ borderRadius: radius.control, borderColor: colors.line }}
       contentStyle={{ minHeight: height }}

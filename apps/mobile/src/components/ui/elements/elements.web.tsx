@@ -1,7 +1,7 @@
 // Plain elements: react-native-web's View, Text and Pressable each carry measuring and gesture
 // hooks, which would make up most of the time of a tap.
 import type { ReactElement } from 'react';
-import { NO_SECOND_TAP } from './noSecondTap';
+import { browserTaps } from './browserTaps';
 import type { BoxProps, TappableProps, TextRunProps } from './types';
 import './elements.css';
 
@@ -24,7 +24,7 @@ export function Tappable({
   return (
     <button
       {...rest}
-      {...(!repeats && NO_SECOND_TAP)}
+      {...browserTaps(rest.disabled ? undefined : onPress, repeats)}
       type="button"
       className={`box tappable ${className}`}
       data-testid={testID}
