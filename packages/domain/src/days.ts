@@ -12,7 +12,10 @@ export function isDay(text: string): boolean {
 
 /** The day on this device's clock. */
 export function localDay(at: Instant | Date): Day {
-  return moment(new Date(at)).format(DAY_FORMAT);
+  // Not with moment: every row of a list asks, each time that it is drawn.
+  const date = new Date(at);
+  const padded = (part: number, digits = 2): string => String(part).padStart(digits, '0');
+  return `${padded(date.getFullYear(), 4)}-${padded(date.getMonth() + 1)}-${padded(date.getDate())}`;
 }
 
 /** The day in a named time zone. For the server: Hermes lacks parts of Intl. */
