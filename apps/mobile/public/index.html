@@ -21,22 +21,6 @@
       #root {
         display: flex;
       }
-      /* A change in a page does not lay out the router's thirty boxes around it. */
-      .page {
-        position: absolute;
-        inset: 0;
-        contain: strict;
-      }
-      /*
-       * The router leaves a hidden tab within the Tab key's reach, and hides other screens with
-       * `display: none`, where a list measures each row as 0 high and so draws them all. Hidden
-       * this way, a screen keeps its layout for when it shows again.
-       */
-      div[aria-hidden='true']:has(.page) {
-        display: flex !important;
-        visibility: hidden;
-        content-visibility: hidden;
-      }
     </style>
   </head>
   <body>

@@ -55,6 +55,13 @@ const press = (name: string | RegExp, role = 'button') =>
   fireEvent.press(screen.getByRole(role, { name }));
 const sees = (text: string | RegExp) => expect(screen.getByText(text)).toBeOnTheScreen();
 
+/** The queries also find an editor that is prepared out of sight. `toJSON` leaves that out. */
+function editorShows(nodes: any[] = [screen.toJSON()].flat()): boolean {
+  return nodes.some(
+    (node) => node.props?.['aria-label'] === 'Notes' || editorShows(node.children ?? []),
+  );
+}
+
 /** Opens the first of two planned visits to shops at 0°, 0°. */
 async function openVisit() {
   thisDevice.adapter = new StandIn({ now: () => Date.now(), newId: randomUUID }).adapter;
@@ -110,7 +117,7 @@ describe('permission', () => {
     expect(gps).not.toHaveBeenCalled();
 
     press('Check in');
-    expect(screen.getByLabelText('Notes')).toBeOnTheScreen();
+    expect(editorShows()).toBe(true);
     await wait(13_000);
     sees('Finding your location…');
     await wait(2000);
@@ -380,4 +387,25 @@ test('the shop’s number is dialled, and its address opens in the phone’s own
   press(/open in maps$/, 'link');
   const maps = Platform.OS === 'ios' ? 'maps:' : 'geo:0,0';
   expect(open.mock.calls).toEqual([['tel:3125550142,7'], [`${maps}?q=4th%20%26%20Canal%20%232`]]);
+});
+
+test('“Check in now” opens the editor at once, and Back returns to the customer', async () => {
+  await openVisit();
+  fireEvent.press(screen.getByText('View customer'));
+  await wait(100);
+  expect(editorShows()).toBe(false);
+
+  press('Check in now');
+  expect(editorShows()).toBe(true);
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Wants four rotors.');
+  await wait(1000);
+  sees(/Checked in 40 m away/);
+
+  act(() => router.back());
+  await wait(1000);
+  expect(editorShows()).toBe(false);
+  sees('Wants four rotors.');
+  press('Back to the visit');
+  await wait(100);
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Wants four rotors.');
 });

@@ -4,11 +4,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { fontFiles, paperTheme } from '@/theme';
 import { ConfirmHost, Icon, ToastHost, type IconName } from '../ui';
+import { KeyboardProvider } from './keyboardAware';
 
 void preventAutoHideAsync();
 
@@ -22,6 +21,7 @@ const paperSettings = {
 
 type Props = { children: ReactNode };
 
+/** The router provides the safe area. */
 export function AppProviders({ children }: Props): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   // A browser swaps fonts in as they arrive; a phone must have them before it lays out text.
@@ -34,16 +34,14 @@ export function AppProviders({ children }: Props): ReactElement | null {
   if (!ready) return null;
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <PaperProvider theme={paperTheme} settings={paperSettings}>
-            <StatusBar style="light" />
-            {children}
-            <ConfirmHost />
-            <ToastHost />
-          </PaperProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
+      <KeyboardProvider>
+        <PaperProvider theme={paperTheme} settings={paperSettings}>
+          <StatusBar style="light" />
+          {children}
+          <ConfirmHost />
+          <ToastHost />
+        </PaperProvider>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

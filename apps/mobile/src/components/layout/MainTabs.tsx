@@ -1,6 +1,7 @@
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Box, Icon, Tappable } from '../ui';
+import { TabbedScreens } from './navigators';
 
 const TABS = [
   { name: 'index', label: 'Today', icon: 'home' },
@@ -16,19 +17,17 @@ type Props = {
 
 export function MainTabs({ above }: Props): ReactElement {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(bar) => <TabBar {...bar} above={above} />}
-    >
-      {TABS.map(({ name, label }) => (
-        <Tabs.Screen key={name} name={name} options={{ title: label }} />
-      ))}
-    </Tabs>
+    <TabbedScreens
+      names={TABS.map(({ name }) => name)}
+      bar={(current, open) => <TabBar current={current} onOpen={open} above={above} />}
+    />
   );
 }
 
-function TabBar({ state, navigation, insets, above }: BottomTabBarProps & Props): ReactElement {
-  const current = state.routes[state.index]?.name;
+type BarProps = Props & { current: string; onOpen: (name: string) => void };
+
+function TabBar({ current, onOpen, above }: BarProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
     <Box className="bg-page">
       <Box className="w-full max-w-column self-center">{above}</Box>
@@ -42,7 +41,7 @@ function TabBar({ state, navigation, insets, above }: BottomTabBarProps & Props)
                 key={name}
                 role="tab"
                 aria-selected={selected}
-                onPress={() => navigation.navigate(name)}
+                onPress={() => onOpen(name)}
                 className="flex-1 items-center gap-0.5 py-2 active:opacity-60"
               >
                 <Icon name={selected ? icon : `${icon}-outline`} size={24} tone={tone} />

@@ -1,27 +1,22 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { RefreshControl, View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '@/theme';
 import { ADD_BUTTON_ROOM, AddButton, Box, type Action } from '../ui';
-import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboardAware';
+import { AboveKeyboard, PageScroller, type ScrollerProps } from './pageParts';
 import { TopBar } from './TopBar';
 
-type Props = {
+type Props = Omit<ScrollerProps, 'roomBelowField'> & {
   title: string;
-  children: ReactNode;
   /** One of the four tabs: the menu in place of Back, and the tab bar below. */
   tab?: boolean;
   onBack?: () => void;
   /** Off for a body that scrolls by itself, which then gets no padding either. */
   scroll?: boolean;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** The main buttons, fixed above the keyboard and the home bar. */
   footer?: ReactNode;
   /** The round "+" button. */
   add?: Action;
-  onRefresh?: () => void;
-  refreshing?: boolean;
 };
 
 const COLUMN = 'w-full max-w-column self-center';
@@ -32,37 +27,27 @@ export function Page({
   tab = false,
   onBack,
   scroll = true,
-  scrollRef,
   footer,
   add,
-  onRefresh,
-  refreshing = false,
+  ...scroller
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const homeBar = tab ? 0 : insets.bottom;
 
   return (
-    // public/index.html finds a page by its class.
-    <Box className="page flex-1 bg-page" style={{ paddingBottom: footer ? 0 : homeBar }}>
+    <Box className="flex-1 bg-page" style={{ paddingBottom: footer ? 0 : homeBar }}>
       <TopBar title={title} tab={tab} onBack={onBack} />
       <Box className="relative flex-1">
         {scroll ? (
-          <KeyboardAwareScrollView
-            ref={scrollRef}
-            bottomOffset={(footer ? footerHeight : 0) + sizes.gutter}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={
-              onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
-            }
-          >
+          <PageScroller {...scroller} roomBelowField={(footer ? footerHeight : 0) + sizes.gutter}>
             <Box
               className={`${COLUMN} gap-4 px-gutter pt-4`}
               style={{ paddingBottom: add ? ADD_BUTTON_ROOM : sizes.gutter }}
             >
               {children}
             </Box>
-          </KeyboardAwareScrollView>
+          </PageScroller>
         ) : (
           <Box className={`${COLUMN} flex-1`}>{children}</Box>
         )}
@@ -76,16 +61,11 @@ export function Page({
         )}
       </Box>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: homeBar }}>
+        <AboveKeyboard overlap={homeBar} onHeight={setFooterHeight}>
           <Box className="border-t border-line bg-surface" style={{ paddingBottom: homeBar }}>
-            <View
-              className={`${COLUMN} gap-2 px-gutter py-3`}
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            >
-              {footer}
-            </View>
+            <Box className={`${COLUMN} gap-2 px-gutter py-3`}>{footer}</Box>
           </Box>
-        </KeyboardStickyView>
+        </AboveKeyboard>
       ) : null}
     </Box>
   );

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
 // A browser shrinks the page for its keyboard, so nothing needs to move.
-export { ScrollView as KeyboardAwareScrollView, View as KeyboardStickyView } from 'react-native';
+export { Fragment as KeyboardProvider } from 'react';
+export { ScrollView as KeyboardAwareScrollView } from 'react-native';
 
 /** More than an address bar that slides in takes. */
 const LOWEST_KEYBOARD = 150;

@@ -21,6 +21,7 @@ export { Notice } from './Notice';
 export { OptionSheet, type Option } from './OptionSheet';
 export { isPanelShowing, Panel } from './Panel';
 export { ChoicePills, FilterPills, Pill, PillRow, type Choice } from './Pills';
+export { Prepared } from './Prepared';
 export { SearchField, useSearchText } from './SearchField';
 export { Section } from './Section';
 export { Sheet } from './Sheet';

@@ -1,5 +1,6 @@
 import {
   commands,
+  UNSTARTED_VISIT,
   type Customer,
   type Instant,
   type InputOf,
@@ -23,6 +24,26 @@ export function openVisitIn(state: AccountState): Visit | undefined {
     .sort((a, b) => (b.checkInAt ?? '').localeCompare(a.checkInAt ?? ''))[0];
 }
 
+/** An unplanned visit, as it would stand if it were started now. */
+export function expectedVisit(account: Account, id: string, customer: Customer): Visit {
+  const now = account.now();
+  return {
+    ...UNSTARTED_VISIT,
+    id,
+    dealershipId: customer.dealershipId,
+    version: 0,
+    customerId: customer.id,
+    customerName: customer.name,
+    repId: account.store.getState().records.me.id,
+    scheduledAt: now,
+    durationMin: 0,
+    purpose: UNPLANNED_PURPOSE,
+    notes: '',
+    status: 'in_progress',
+    checkInAt: now,
+  };
+}
+
 function nextAt(
   account: Account,
   scheduledAt?: Instant,
@@ -38,17 +59,10 @@ export function checkIn(account: Account, visitId: string): void {
   locateCheckIn(account, visitId);
 }
 
-/** Returns the new visit's id. */
-export function checkInUnplanned(account: Account, customer: Customer): string {
-  const id = account.newId();
-  void account.submit(commands.scheduleVisit, id, {
-    customerId: customer.id,
-    repId: account.store.getState().records.me.id,
-    scheduledAt: account.now(),
-    purpose: UNPLANNED_PURPOSE,
-  });
+export function checkInUnplanned(account: Account, id: string, customer: Customer): void {
+  const { customerId, repId, scheduledAt, purpose } = expectedVisit(account, id, customer);
+  void account.submit(commands.scheduleVisit, id, { customerId, repId, scheduledAt, purpose });
   checkIn(account, id);
-  return id;
 }
 
 export function checkOut(

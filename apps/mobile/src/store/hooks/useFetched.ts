@@ -72,10 +72,10 @@ export function useHistory(
 /** A record for its own screen: from the store, or else from the server. */
 export function useOpenedRecord<C extends FetchableCollection>(
   collection: C,
-  id: string,
+  id: string | null,
 ): Fetched<SyncedRecords[C]> {
   const { sync } = useAccount();
   const answer = useRecord(collection, id);
-  const fetched = useFetched(answer ? null : id, () => sync.fetchOne(collection, id));
+  const fetched = useFetched(answer ? null : id, () => sync.fetchOne(collection, id!));
   return { ...fetched, answer };
 }

@@ -37,3 +37,23 @@
   display: -webkit-box;
   -webkit-box-orient: vertical;
 }
+
+/*
+ * Out of sight and reach, with its layout kept for when it shows. Under `display: none`, a list
+ * would also measure each row as 0 high, and so draw them all.
+ */
+:where(.kept) {
+  contain: layout paint style;
+}
+
+.kept[aria-hidden='true'] {
+  content-visibility: hidden;
+  z-index: -1;
+}
+
+@supports not (content-visibility: hidden) {
+  .kept[aria-hidden='true'] {
+    visibility: hidden;
+    contain: strict;
+  }
+}

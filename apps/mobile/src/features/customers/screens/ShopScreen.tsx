@@ -1,11 +1,11 @@
 import type { Customer } from '@crm/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Page } from '@/components/layout';
 import { CustomerCampaigns } from '@/features/campaigns';
 import { RecordMissing } from '@/features/directory';
 import { CustomerSales } from '@/features/insights';
-import { CheckInNowButton, LastNotes } from '@/features/visits';
+import { LastNotes, WithUnplannedVisit } from '@/features/visits';
 import { useIsManager, useOpenedRecord, usePullToRefresh } from '@/store';
 import { ArchivedNotice } from '../components/ArchivedNotice';
 import { ManagerActions } from '../components/ManagerActions';
@@ -18,21 +18,27 @@ import { useShopHistory } from '../hooks/useShopHistory';
 export function ShopScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const opened = useOpenedRecord('customers', id);
-  if (!opened.answer) return <RecordMissing title="Customer" fetched={opened} />;
-  return <Shop key={id} customer={opened.answer} />;
+  const customer = opened.answer;
+  return (
+    <WithUnplannedVisit key={id} customer={customer}>
+      {(checkInNow) =>
+        customer ? (
+          <Shop customer={customer} footer={checkInNow} />
+        ) : (
+          <RecordMissing title="Customer" fetched={opened} />
+        )
+      }
+    </WithUnplannedVisit>
+  );
 }
 
-function Shop({ customer }: { customer: Customer }): ReactElement {
+function Shop({ customer, footer }: { customer: Customer; footer: ReactNode }): ReactElement {
   const { id, archived } = customer;
   const refresh = usePullToRefresh();
   // What lies under the contacts follows a frame later, so that the screen opens sooner.
   const settled = useDeferredValue(customer, null);
   return (
-    <Page
-      title="Customer"
-      footer={!archived && <CheckInNowButton customer={customer} />}
-      {...refresh}
-    >
+    <Page title="Customer" footer={footer} {...refresh}>
       {archived && <ArchivedNotice customerId={id} />}
       <ShopFacts customer={customer} />
       <ShopActions customerId={id} />

@@ -1,6 +1,5 @@
-import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { HeaderSlots } from '@/components/layout';
+import { HeaderSlots, StackedScreens } from '@/components/layout';
 import { SyncButton } from '@/features/sync';
 import { AccountProvider, QuietWhileHidden, useSession, useSessionState } from '@/store';
 import { MemberMenu } from '../components/MemberMenu';
@@ -16,9 +15,8 @@ export function MemberPages(): ReactElement | null {
   return (
     <AccountProvider key={account.store.getState().records.me.id} account={account}>
       <HeaderSlots value={slots}>
-        <Stack
-          screenOptions={{ headerShown: false }}
-          screenLayout={({ navigation, children }) => (
+        <StackedScreens
+          wrap={({ navigation, children }) => (
             <QuietWhileHidden screen={navigation}>{children}</QuietWhileHidden>
           )}
         />

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { AppText, Box, Icon, Tappable } from '@/components/ui';
 import { tones } from '@/theme';
 import { useSyncSummary } from '../hooks/useSyncSummary';
 
 /** The right of the header: how sync stands, and the way to the Sync screen. */
 export function SyncButton(): ReactElement {
-  const { label, icon, tone, count } = useSyncSummary();
+  // A frame behind whatever the tap itself changed.
+  const { label, icon, tone, count } = useDeferredValue(useSyncSummary());
   return (
     <Tappable
       role="button"

@@ -1,15 +1,14 @@
 import type { Customer, Visit } from '@crm/domain';
 import { useDeferredValue, type ReactElement } from 'react';
 import { Button } from '@/components/ui';
-import { useAccount, useAccountState } from '@/store';
-import { checkInUnplanned, openVisitIn, showVisit } from '../visiting';
+import { useAccountState } from '@/store';
+import { openVisitIn, showVisit } from '../visiting';
 import { CheckInButton } from './CheckInButton';
 
-type Props = { customer: Customer };
+type Props = { customer: Customer; start: () => void };
 
-/** Creates and starts an unplanned visit, or leads back to the one in progress at this shop. */
-export function CheckInNowButton({ customer }: Props): ReactElement {
-  const account = useAccount();
+/** Starts an unplanned visit, or leads back to the one in progress at this shop. */
+export function CheckInNowButton({ customer, start }: Props): ReactElement {
   // The editor is drawn first: by the time this button changes, it is out of sight.
   const open = useDeferredValue(useAccountState(openVisitIn));
   const isHere = (visit: Visit): boolean => visit.customerId === customer.id;
@@ -18,11 +17,5 @@ export function CheckInNowButton({ customer }: Props): ReactElement {
       <Button large icon="location" label="Back to the visit" onPress={() => showVisit(open.id)} />
     );
   }
-  return (
-    <CheckInButton
-      label="Check in now"
-      isStarted={isHere}
-      start={() => showVisit(checkInUnplanned(account, customer))}
-    />
-  );
+  return <CheckInButton label="Check in now" isStarted={isHere} start={start} />;
 }

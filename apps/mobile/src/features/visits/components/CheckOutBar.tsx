@@ -1,6 +1,6 @@
 import type { Outcome, Visit } from '@crm/domain';
 import { useState, type ReactElement } from 'react';
-import { AppText, Button } from '@/components/ui';
+import { AppText, Box, Button } from '@/components/ui';
 import { attempt, useAccount } from '@/store';
 import { checkOut } from '../visiting';
 import { DateSheet } from './DateSheet';
@@ -22,7 +22,7 @@ export function CheckOutBar({ visit }: Props): ReactElement {
 
   const missing = blocked && !outcome;
   return (
-    <>
+    <Box className="gap-2">
       {missing && (
         <AppText role="alert" aria-live="assertive" variant="label" tone="red">
           Choose an outcome to check out
@@ -39,6 +39,6 @@ export function CheckOutBar({ visit }: Props): ReactElement {
           onClose={() => setDating(false)}
         />
       )}
-    </>
+    </Box>
   );
 }

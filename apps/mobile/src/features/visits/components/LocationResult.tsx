@@ -4,6 +4,7 @@ import { confirm, Notice, type Action } from '@/components/ui';
 import { LOCATION_SETTINGS_LABEL, openLocationSettings } from '@/services/location';
 import { showToast } from '@/services/toast';
 import { attempt, useAccount, useRecord } from '@/store';
+import { LOCATING } from '../describeLocation';
 import { useLocationWords } from '../hooks/useLocationWords';
 
 const FIXED_IN_SETTINGS: (NoFixReason | null)[] = ['denied', 'denied_for_good', 'services_off'];
@@ -13,12 +14,18 @@ const OPEN_SETTINGS: Action = {
   onPress: () => void attempt(openLocationSettings),
 };
 
-type Props = { visit: Visit; mine: boolean };
+type Props = {
+  visit: Visit;
+  mine: boolean;
+  /** Drawn ahead of the check-in, as it will first read. */
+  awaited: boolean;
+};
 
-export function LocationResult({ visit, mine }: Props): ReactElement {
+export function LocationResult({ visit, mine, awaited }: Props): ReactElement {
   const account = useAccount();
   const customer = useRecord('customers', visit.customerId);
-  const { kind, label, message } = useLocationWords(visit);
+  const words = useLocationWords(visit);
+  const { kind, label, message } = awaited ? LOCATING : words;
   const pin = customer && betterPin(visit, customer);
 
   const savePin = async (to: Point): Promise<void> => {

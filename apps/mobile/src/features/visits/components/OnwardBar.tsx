@@ -1,7 +1,7 @@
 import { inTimeOrder, isScheduledIn, localSpan, type Visit } from '@crm/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui';
+import { Box, Button } from '@/components/ui';
 import { formatDay } from '@/services/format';
 import { useAccount, useRecord, useRecordsWhere, useToday } from '@/store';
 import { planNext } from '../visiting';
@@ -25,7 +25,7 @@ export function OnwardBar({ visit, onOpen }: Props): ReactElement {
   const nextStop = ahead.find((each) => isScheduledIn(each, span));
 
   return (
-    <>
+    <Box className="gap-2">
       {nextHere && (
         <Button
           variant="secondary"
@@ -63,6 +63,6 @@ export function OnwardBar({ visit, onOpen }: Props): ReactElement {
           onClose={() => setDating(false)}
         />
       )}
-    </>
+    </Box>
   );
 }

@@ -2,14 +2,13 @@ import type { Visit } from '@crm/domain';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useKeyboardIsUp } from '@/components/layout';
-import { Box, Button, TextLink } from '@/components/ui';
+import { Box, Button, Prepared, TextLink } from '@/components/ui';
 import { useAccount } from '@/store';
 import { checkIn } from '../visiting';
 import { CheckInButton } from './CheckInButton';
 import { CheckOutBar } from './CheckOutBar';
 import { CloseVisitSheet } from './CloseVisitSheet';
 import { OnwardBar } from './OnwardBar';
-import { Prepared } from './Prepared';
 
 type Props = { visit: Visit };
 
@@ -28,7 +27,7 @@ export function RepFooter({
           <TextLink label="Done typing" onPress={() => Keyboard.dismiss()} />
         </Box>
       )}
-      <Box className="gap-2" style={{ display: typing ? 'none' : 'flex' }}>
+      <Box style={{ display: typing ? 'none' : 'flex' }}>
         {status === 'planned' && (
           <CheckInButton
             label="Check in"
@@ -38,7 +37,7 @@ export function RepFooter({
         )}
         {status === 'in_progress' && <CheckOutBar visit={visit} />}
         {status !== 'planned' && (
-          <Prepared shown={status !== 'in_progress'}>
+          <Prepared shown={status !== 'in_progress'} className="-m-1 p-1">
             <OnwardBar visit={visit} onOpen={onOpen} />
           </Prepared>
         )}

@@ -11,10 +11,10 @@ export interface ShownVisit {
 }
 
 /** Once the notes editor is open it stays, even if a sync takes the visit or its check-in away. */
-export function useShownVisit(id: string): ShownVisit {
+export function useShownVisit(id: string, exists: boolean): ShownVisit {
   const { notes } = useAccount();
   const me = useMe();
-  const fetched = useOpenedRecord('visits', id);
+  const fetched = useOpenedRecord('visits', exists ? id : null);
   const current = fetched.answer;
   const [edited, setEdited] = useState<Visit>();
   const hasNotes = Boolean(current?.checkInAt || current?.notes || notes.textOf(id));
