@@ -12,5 +12,5 @@ export * from './hooks/useFetched';
 export { usePullToRefresh } from './hooks/usePullToRefresh';
 export { useToday } from './hooks/useToday';
 export { isUpload, isWaiting, runs, targetOf, type QueuedWrite } from './queue/write';
-export { rowOf, rowsOf } from './records/table';
+export { rowOf, rowsOf, rowsWhere } from './records/table';
 export { Session } from './session/session';

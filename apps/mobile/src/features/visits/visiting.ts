@@ -8,7 +8,7 @@ import {
   type Visit,
 } from '@crm/domain';
 import { router } from 'expo-router';
-import { rowsOf, tableOf, type Account, type AccountState } from '@/store';
+import { rowsWhere, tableOf, type Account, type AccountState } from '@/store';
 import { locateCheckIn } from './locating';
 
 const UNPLANNED_PURPOSE = 'Unplanned visit';
@@ -17,10 +17,12 @@ export function showVisit(id: string): void {
   router.navigate(`/visits/${id}`);
 }
 
+const isInProgress = ({ status }: Visit): boolean => status === 'in_progress';
+
 /** The member's visit in progress. While the server holds up a check-in there are two: the later. */
 export function openVisitIn(state: AccountState): Visit | undefined {
-  return rowsOf(tableOf(state, 'visits'))
-    .filter(({ status, repId }) => status === 'in_progress' && repId === state.records.me.id)
+  return rowsWhere(tableOf(state, 'visits'), isInProgress)
+    .filter(({ repId }) => repId === state.records.me.id)
     .sort((a, b) => (b.checkInAt ?? '').localeCompare(a.checkInAt ?? ''))[0];
 }
 

@@ -1,7 +1,7 @@
 import type { Dealership, Member, SyncedCollection, SyncedRecords } from '@crm/domain';
 import { shallowEqual, useSelector } from 'react-redux';
 import type { AccountState } from '../accountStore';
-import { rowOf, rowsOf, type Table } from '../records/table';
+import { rowOf, rowsOf, rowsWhere, type Table } from '../records/table';
 
 export const useAccountState = useSelector.withTypes<AccountState>();
 
@@ -48,7 +48,7 @@ export function useRecordsWhere<C extends SyncedCollection>(
   collection: C,
   test: (record: SyncedRecords[C]) => boolean,
 ): readonly SyncedRecords[C][] {
-  return useAccountState((state) => rowsOf(tableOf(state, collection)).filter(test), shallowEqual);
+  return useAccountState((state) => rowsWhere(tableOf(state, collection), test), shallowEqual);
 }
 
 /** Whether a write to any of these records or photos has yet to be confirmed. */

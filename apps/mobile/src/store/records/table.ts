@@ -29,17 +29,30 @@ export function rowOf<T>(table: Table<T>, id: string): T | undefined {
   return shard && Object.hasOwn(shard, id) ? shard[id] : undefined;
 }
 
-const listed = new WeakMap<Table<unknown> | Shard<unknown>, unknown[]>();
+type Remembered = WeakMap<Table<unknown> | Shard<unknown>, unknown[]>;
 
-function rowsIn<T>(shard: Shard<T>): T[] {
-  if (!listed.has(shard)) listed.set(shard, Object.values(shard));
-  return listed.get(shard) as T[];
+const listed: Remembered = new WeakMap();
+const passing = new WeakMap<object, Remembered>();
+
+function once<T>(known: Remembered, part: Table<T> | Shard<T>, find: () => T[]): T[] {
+  if (!known.has(part)) known.set(part, find());
+  return known.get(part) as T[];
 }
+
+const joined = <T>(lists: T[][]): T[] => ([] as T[]).concat(...lists);
+const rowsIn = <T>(shard: Shard<T>): T[] => once(listed, shard, () => Object.values(shard));
 
 /** In no particular order. The same array for as long as the table is the same. */
 export function rowsOf<T>(table: Table<T>): readonly T[] {
-  if (!listed.has(table)) listed.set(table, ([] as T[]).concat(...table.map(rowsIn)));
-  return listed.get(table) as T[];
+  return once(listed, table, () => joined(table.map(rowsIn)));
+}
+
+/** As `rowsOf`. Given the same `test` again, it looks only at the shards that have changed. */
+export function rowsWhere<T>(table: Table<T>, test: (row: T) => boolean): readonly T[] {
+  if (!passing.has(test)) passing.set(test, new WeakMap());
+  const known = passing.get(test)!;
+  const passingIn = (shard: Shard<T>): T[] => once(known, shard, () => rowsIn(shard).filter(test));
+  return once(known, table, () => joined(table.map(passingIn)));
 }
 
 export function withRows<T extends Row>(
