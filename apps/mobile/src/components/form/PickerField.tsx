@@ -7,6 +7,8 @@ import type { FieldProps } from './types';
 
 type Options = {
   options: readonly Option[];
+  /** Sorts the options, once the sheet opens: there may be thousands. */
+  order?: (a: Option, b: Option) => number;
   noneLabel?: string;
   placeholder?: string;
   disabled?: boolean;
@@ -18,6 +20,7 @@ export function PickerField<Values extends FieldValues, Output>({
   label,
   hint,
   options,
+  order,
   noneLabel,
   placeholder,
   disabled,
@@ -40,7 +43,7 @@ export function PickerField<Values extends FieldValues, Output>({
       {open && (
         <OptionSheet
           title={label}
-          options={options}
+          options={order ? [...options].sort(order) : options}
           value={field.value}
           noneLabel={noneLabel}
           onPick={field.onChange}

@@ -23,10 +23,17 @@ export function CustomerField<Values extends FieldValues>({
     () =>
       customers
         .filter(({ id, archived }) => !archived || id === chosenId)
-        .map(({ id, name, accountNo }) => ({ value: id, label: name, detail: accountNo }))
-        .sort((a, b) => collator.compare(a.label, b.label)),
+        .map(({ id, name, accountNo }) => ({ value: id, label: name, detail: accountNo })),
     [customers, chosenId],
   );
   const noneLabel = optional ? 'No customer' : undefined;
-  return <PickerField {...field} label="Customer" options={options} noneLabel={noneLabel} />;
+  return (
+    <PickerField
+      {...field}
+      label="Customer"
+      options={options}
+      order={(a, b) => collator.compare(a.label, b.label)}
+      noneLabel={noneLabel}
+    />
+  );
 }
