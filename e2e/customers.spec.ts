@@ -152,6 +152,34 @@ test('a long list keeps its place, and draws no more rows, under another screen'
   await expect(page.getByText('Hi, Riley Stone')).toBeHidden();
 });
 
+test('a search never shows a shop that does not match, and goes on to show all that do', async ({
+  page,
+  dealership: { rep, createCustomer },
+}) => {
+  const names = Array.from(
+    { length: 60 },
+    (_, no) => `Shop ${100 + no} ${no % 3 ? 'Tire' : 'Body'}`,
+  );
+  for (const name of names) await createCustomer({ name });
+  await page.clock.install();
+  await openCustomers(page, rep);
+  await expect(button(page, /Shop 106/)).toBeVisible();
+  const listed = async () =>
+    (await button(page, /Shop \d/).allTextContents()).map((row) => /Shop \d+ .{4}/.exec(row)![0]);
+
+  // With the clock stopped, typing never pauses.
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await page.getByRole('searchbox').pressSequentially('body');
+  const matches = names.filter((name) => name.endsWith('Body'));
+  expect(await listed()).toEqual(matches.slice(0, 5));
+
+  await page.clock.resume();
+  await expect.poll(async () => (await listed()).sort().slice(0, 7)).toEqual(matches.slice(0, 7));
+  await button(page, /Shop 100/).hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(button(page, /Shop 157 Body/)).toBeInViewport();
+});
+
 test('a rep edits a customer and its contacts, offline too', async ({
   page,
   context,

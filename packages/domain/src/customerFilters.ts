@@ -28,26 +28,44 @@ export interface FilteredCustomers {
   counts: Record<CustomerType | 'anyType' | 'notVisited', number>;
 }
 
-export function filterCustomers(
+const [COLLISION, MECHANICAL, NOT_VISITED, LEFT] = [1, 2, 4, 8];
+
+/**
+ * Judges each customer once. What it returns picks from those at the given places, or from all,
+ * without reading a record: that is all the filtering that a search's keystroke needs.
+ */
+export function customerSieve(
   customers: readonly Customer[],
   { type, rep, notVisited, archived }: CustomerFilters,
   { today, members }: { today: Day; members: readonly Member[] },
-): FilteredCustomers {
+): (places?: readonly number[]) => FilteredCustomers {
   const recentFrom = localInstant(addDays(today, 1 - NOT_VISITED_DAYS), '00:00');
   const active = new Set<string | null>(members.filter((one) => one.active).map(({ id }) => id));
   const holder = (id: string | null): string | null => (active.has(id) ? id : UNASSIGNED);
-  const left: Customer[] = [];
-  const counts = { anyType: 0, collision: 0, mechanical: 0, notVisited: 0 };
-  for (const customer of customers) {
-    if (customer.archived !== archived) continue;
-    if (rep !== null && holder(customer.assignedRepId) !== rep) continue;
-    const ofType = type === null || customer.type === type;
+  const marks = customers.map((customer) => {
+    if (customer.archived !== archived) return 0;
+    if (rep !== null && holder(customer.assignedRepId) !== rep) return 0;
     const overdue = customer.lastVisitAt === null || customer.lastVisitAt < recentFrom;
-    if (ofType && overdue) counts.notVisited++;
-    if (notVisited && !overdue) continue;
-    counts.anyType++;
-    counts[customer.type]++;
-    if (ofType) left.push(customer);
-  }
-  return { customers: left, counts };
+    if (notVisited && !overdue) return 0;
+    const kind = customer.type === 'collision' ? COLLISION : MECHANICAL;
+    if (type !== null && customer.type !== type) return kind;
+    return kind | LEFT | (overdue ? NOT_VISITED : 0);
+  });
+  const everyPlace = marks.map((_, place) => place);
+
+  return (places = everyPlace) => {
+    const left: Customer[] = [];
+    const counts = { collision: 0, mechanical: 0, notVisited: 0 };
+    for (const place of places) {
+      const mark = marks[place]!;
+      if (mark & COLLISION) counts.collision++;
+      if (mark & MECHANICAL) counts.mechanical++;
+      if (mark & NOT_VISITED) counts.notVisited++;
+      if (mark & LEFT) left.push(customers[place]!);
+    }
+    return {
+      customers: left,
+      counts: { ...counts, anyType: counts.collision + counts.mechanical },
+    };
+  };
 }

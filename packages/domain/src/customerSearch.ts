@@ -1,8 +1,11 @@
 import type { Contact, Customer } from './records';
 import { searchable } from './searchable';
 
-/** Each customer, with all that a search looks through. */
-export type CustomerIndex = readonly { customer: Customer; text: string }[];
+/**
+ * The places of those whose name, account number or contacts hold every word typed, in any order,
+ * or that have the phone number typed, however either side punctuates it.
+ */
+export type CustomerFinder = (query: string) => readonly number[];
 
 const PHONE_LIKE = /^[\d\s().+/-]+$/;
 
@@ -37,27 +40,34 @@ export function inNameOrder(customers: readonly Customer[]): Customer[] {
     .map(({ customer }) => customer);
 }
 
-export function indexCustomers(
-  customers: readonly Customer[],
-  contacts: readonly Contact[],
-): CustomerIndex {
-  const texts = new Map(customers.map((customer) => [customer.id, [customerText(customer)]]));
-  for (const contact of contacts) texts.get(contact.customerId)?.push(contactText(contact));
-  return customers.map((customer) => ({ customer, text: texts.get(customer.id)!.join(' ') }));
+function textsOf(customers: readonly Customer[], contacts: readonly Contact[]): string[] {
+  const parts = new Map(customers.map((customer) => [customer.id, [customerText(customer)]]));
+  for (const contact of contacts) parts.get(contact.customerId)?.push(contactText(contact));
+  return customers.map(({ id }) => parts.get(id)!.join(' '));
 }
 
-/**
- * Those whose name, account number or contacts hold every word typed, in any order, or that have
- * the phone number typed, however either side punctuates it.
- */
-export function searchCustomers(index: CustomerIndex, query: string): Customer[] {
-  const words = fold(query).split(/\s+/);
-  const digits = PHONE_LIKE.test(query) ? digitsOf(query) : '';
-  const found: Customer[] = [];
-  for (const { customer, text } of index) {
-    let held = 0;
-    while (held < words.length && text.includes(words[held]!)) held++;
-    if (held === words.length || (digits !== '' && text.includes(digits))) found.push(customer);
-  }
-  return found;
+export function customerFinder(
+  customers: readonly Customer[],
+  contacts: readonly Contact[],
+): CustomerFinder {
+  const texts = textsOf(customers, contacts);
+  const everyPlace = texts.map((_, place) => place);
+  const narrowed = (places: number[], word: string): number[] =>
+    places.filter((place) => texts[place]!.includes(word));
+
+  // Each letter looks only through what the one before it left.
+  const known = new Map<string, number[]>();
+  const holding = (word: string): number[] => {
+    const places = known.get(word) ?? narrowed(known.get(word.slice(0, -1)) ?? everyPlace, word);
+    known.set(word, places);
+    return places;
+  };
+
+  return (query) => {
+    const [first = '', ...others] = fold(query).trim().split(/\s+/);
+    const byWords = others.reduce(narrowed, holding(first));
+    const digits = PHONE_LIKE.test(query) ? digitsOf(query) : '';
+    if (digits === '' || digits === query) return byWords;
+    return [...new Set([...byWords, ...holding(digits)])].sort((a, b) => a - b);
+  };
 }

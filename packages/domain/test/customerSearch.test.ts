@@ -1,11 +1,11 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
-  filterCustomers,
-  indexCustomers,
+  customerFinder,
+  customerSieve,
   inNameOrder,
   localInstant,
   NO_CUSTOMER_FILTERS,
-  searchCustomers,
   UNASSIGNED,
   type Contact,
   type Customer,
@@ -36,7 +36,8 @@ describe('searching customers', () => {
     { customerId: '24/7 Towing', name: 'Zoë Park', phone: '+1 847 555 7788', email: 'zp@tow.test' },
     { customerId: 'out of sight', name: 'Nobody', phone: null, email: null },
   ] as Contact[];
-  const find = (query: string) => names(searchCustomers(indexCustomers(shops, contacts), query));
+  const find = (query: string) =>
+    customerFinder(shops, contacts)(query).map((place) => shops[place]!.name);
 
   it.each([
     ['MUNOZ', 'Muñoz Auto Body'],
@@ -58,6 +59,27 @@ describe('searching customers', () => {
 
   it.each(['munoz garage', '.*', 'nobody', 'null', '+'])('%j finds nothing', (query) => {
     expect(find(query)).toEqual([]);
+  });
+
+  it('finds the same whatever was typed and rubbed out before', () => {
+    const keys = fc.array(fc.constantFrom(...'ao n57-(', 'Backspace'), { maxLength: 12 });
+    fc.assert(
+      fc.property(keys, (pressed) => {
+        const typedInto = customerFinder(shops, contacts);
+        let query = '';
+        for (const key of pressed) {
+          query = key === 'Backspace' ? query.slice(0, -1) : query + key;
+          expect(typedInto(query)).toEqual(customerFinder(shops, contacts)(query));
+        }
+      }),
+      { numRuns: 1000 },
+    );
+  });
+
+  it('lists a shop once, and in order, whether a word or its phone matches', () => {
+    expect(find('77-')).toEqual(['Joe’s Garage (North)', '24/7 Towing']);
+    expect(find('7 5')).toEqual(['Joe’s Garage (North)', '24/7 Towing']);
+    expect(find('-1')).toEqual(names(shops));
   });
 
   it('sorts by name whatever the case and accents', () => {
@@ -86,12 +108,12 @@ describe('filtering customers', () => {
     { id: 'riley', active: true },
     { id: 'casey', active: false },
   ] as Member[];
-  const filtered = (filters: Partial<CustomerFilters>) =>
-    filterCustomers(
+  const filtered = (filters: Partial<CustomerFilters>, places?: number[]) =>
+    customerSieve(
       shops,
       { ...NO_CUSTOMER_FILTERS, ...filters },
       { today: '2027-01-31', members },
-    );
+    )(places);
 
   it.each<[Partial<CustomerFilters>, string[]]>([
     [{}, ['29 days', '30 days', 'no rep', 'rep left']],
@@ -103,6 +125,13 @@ describe('filtering customers', () => {
     [{ archived: true }, ['archived']],
   ])('%j leaves %j', (filters, left) => {
     expect(names(filtered(filters).customers)).toEqual(left);
+  });
+
+  it('leaves and counts only those that a search found', () => {
+    expect(filtered({ type: 'mechanical' }, [0, 3, 4])).toEqual({
+      customers: [shops[3]],
+      counts: { anyType: 2, collision: 1, mechanical: 1, notVisited: 1 },
+    });
   });
 
   it.each<Partial<CustomerFilters>>([

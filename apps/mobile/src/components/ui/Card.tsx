@@ -8,6 +8,8 @@ type Props = {
   onPress?: () => void;
   /** The button's spoken name, where the card's own text would not do. */
   label?: string;
+  /** Makes that button a checkbox. */
+  checked?: boolean;
   /** Replaces the default `gap-2 p-4`. */
   className?: string;
   testID?: string;
@@ -17,6 +19,7 @@ export function Card({
   children,
   onPress,
   label,
+  checked,
   className = 'gap-2 p-4',
   testID,
 }: Props): ReactElement {
@@ -30,7 +33,8 @@ export function Card({
   }
   return (
     <Tappable
-      role="button"
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
       aria-label={label}
       testID={testID}
       onPress={onPress}

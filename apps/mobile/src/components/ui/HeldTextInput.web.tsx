@@ -3,12 +3,17 @@ import { TextInput } from 'react-native';
 import type { HeldTextInputProps } from './HeldText';
 
 const UNUSED_EVENTS = ['keydown', 'keypress', 'textInput', 'keyup', 'selectionchange'];
+const COMMAND_KEYS = ['Enter', 'Escape', 'Tab'];
 
-/** React walks up the whole tree for each event that reaches it. Of a letter, it needs `input` alone. */
+const boxes = new WeakSet<EventTarget>();
+
+/** React walks the whole tree, twice, for each event that it sees. Of typing, it needs `input` alone. */
 function keepFromReact(event: Event): void {
-  const isCommand = event instanceof KeyboardEvent && event.key.length > 1;
-  if (!isCommand) event.stopPropagation();
+  const isCommand = event instanceof KeyboardEvent && COMMAND_KEYS.includes(event.key);
+  if (boxes.has(event.target!) && !isCommand) event.stopPropagation();
 }
+
+for (const name of UNUSED_EVENTS) addEventListener(name, keepFromReact, { capture: true });
 
 /** The browser shows typing by itself, so React draws nothing for a keystroke. */
 export function HeldTextInput({
@@ -20,7 +25,7 @@ export function HeldTextInput({
   const [first] = useState(held.get);
   useLayoutEffect(() => {
     const box = ref.current as unknown as HTMLTextAreaElement;
-    for (const name of UNUSED_EVENTS) box.addEventListener(name, keepFromReact);
+    boxes.add(box);
     return held.subscribe(() => {
       if (box.value !== held.get()) box.value = held.get();
     });

@@ -28,7 +28,7 @@ export function IconLine({
         variant={onPress ? 'label' : 'detail'}
         tone={tone}
         numberOfLines={numberOfLines}
-        className="shrink"
+        className={numberOfLines === 1 ? 'flex-1' : 'shrink'}
       >
         {text}
       </AppText>

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
+import { Platform } from 'react-native';
 import { sizes } from '@/theme';
 import { ADD_BUTTON_ROOM } from './AddButton';
 import { Box } from './elements/elements';
 
-type Props<Item> = {
+export type LongListProps<Item> = {
   items: readonly Item[];
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
@@ -18,8 +19,7 @@ type Props<Item> = {
   dense?: boolean;
   /** Where rows differ in shape, each is reused only for its own kind. */
   kindOf?: (item: Item) => string;
-  /** Until it is scrolled, draws no rows beyond those in view: each keystroke redraws them all. */
-  searched?: boolean;
+  onScroll?: () => void;
   /** The row at the top when the list first shows. */
   startAt?: number;
   ref?: Ref<FlashListRef<Item>>;
@@ -27,8 +27,8 @@ type Props<Item> = {
 
 /** As on a phone. A browser's default is twice this. */
 const DRAW_DISTANCE = 250;
-/** Drawn this far, there is always a row partly out of view for the Tab key to scroll to. */
-const ROW_GAP = 12;
+/** In a browser, pulling does nothing, and the control for it is a second scrolling box. */
+const CAN_PULL = Platform.OS !== 'web';
 const CONTENT = { paddingHorizontal: sizes.gutter, paddingBottom: ADD_BUTTON_ROOM };
 // FlashList would otherwise hold on to the first row and hide rows that a filter puts above it.
 const NO_ANCHOR = { disabled: true };
@@ -45,17 +45,16 @@ export function LongList<Item>({
   refreshing = false,
   dense = false,
   kindOf,
-  searched = false,
+  onScroll,
   startAt,
   ref,
-}: Props<Item>): ReactElement {
-  const [drawsAhead, setDrawsAhead] = useState(!searched);
+}: LongListProps<Item>): ReactElement {
   return (
     <FlashList
       ref={ref}
       data={items}
-      drawDistance={drawsAhead ? DRAW_DISTANCE : ROW_GAP}
-      onScroll={drawsAhead ? undefined : () => setDrawsAhead(true)}
+      drawDistance={DRAW_DISTANCE}
+      onScroll={onScroll}
       getItemType={kindOf}
       initialScrollIndex={startAt}
       keyExtractor={keyOf}
@@ -63,7 +62,7 @@ export function LongList<Item>({
       ListHeaderComponent={<Box className={header ? 'gap-3 pb-3 pt-4' : 'pt-3'}>{header}</Box>}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
-      onRefresh={onRefresh}
+      onRefresh={CAN_PULL ? onRefresh : undefined}
       refreshing={refreshing}
       contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={NO_ANCHOR}

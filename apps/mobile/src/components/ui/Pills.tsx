@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { AppText } from './AppText';
 import { Box, Tappable } from './elements/elements';
+import { PillRow } from './PillRow';
 
 export type Choice<Value> = { value: Value; label: string; count?: number };
 
@@ -80,21 +80,5 @@ export function FilterPills<Value>({
       <ChoicePills {...group} wrap={false} />
       {children}
     </PillRow>
-  );
-}
-
-/** One row that scrolls to the screen's edges. */
-export function PillRow({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Box className="-mx-gutter">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-gutter"
-      >
-        {children}
-      </ScrollView>
-    </Box>
   );
 }

@@ -33,6 +33,14 @@
   white-space: nowrap;
 }
 
+/* Its size does not depend on its text, so new text is laid out once and not measured first. */
+@supports (height: 1lh) {
+  :where(.flex-row > .one-line.flex-1) {
+    height: 1lh;
+    contain: strict;
+  }
+}
+
 :where(.few-lines) {
   display: -webkit-box;
   -webkit-box-orient: vertical;

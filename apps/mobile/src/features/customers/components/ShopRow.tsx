@@ -1,6 +1,6 @@
 import type { Customer } from '@crm/domain';
 import { memo, type ReactElement } from 'react';
-import { AppText, Avatar, Box, Card, Icon, IconLine, Tappable } from '@/components/ui';
+import { AppText, Avatar, Box, Card, Icon, IconLine } from '@/components/ui';
 import { useHolderName } from '@/store';
 import { LastVisitLine } from './LastVisitLine';
 import { ShopPills } from './ShopPills';
@@ -13,6 +13,9 @@ type Props = {
   onPress: (customerId: string) => void;
 };
 
+/** With the gap below it. */
+export const usualRowHeight = (showRep: boolean): number => (showRep ? 126 : 104);
+
 export const ShopRow = memo(function ShopRow({
   customer,
   showRep,
@@ -20,38 +23,34 @@ export const ShopRow = memo(function ShopRow({
   onPress,
 }: Props): ReactElement {
   const repName = useHolderName(customer.assignedRepId);
-  const choosing = checked !== undefined;
   return (
-    <Tappable
-      role={choosing ? 'checkbox' : 'button'}
-      aria-checked={checked}
+    <Card
+      checked={checked}
       onPress={() => onPress(customer.id)}
-      className="active:opacity-60"
+      className="flex-row items-center gap-3 p-3"
     >
-      <Card className="flex-row items-center gap-3 p-3">
-        {choosing ? (
-          <Box className="w-touch items-center">
-            <Icon name={checked ? 'checkbox' : 'square-outline'} size={28} tone="brand" />
-          </Box>
-        ) : (
-          <Avatar name={customer.name} />
-        )}
-        <Box className="flex-1 gap-0.5">
-          <Box className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
-            <AppText variant="strong" numberOfLines={2} className="shrink">
-              {customer.name}
-            </AppText>
-            <ShopPills customer={customer} />
-          </Box>
-          <IconLine
-            icon="location-outline"
-            text={customer.address || 'No address'}
-            numberOfLines={1}
-          />
-          <LastVisitLine customer={customer} />
-          {showRep && <IconLine icon="person-outline" text={repName} numberOfLines={1} />}
+      {checked !== undefined ? (
+        <Box className="w-touch items-center">
+          <Icon name={checked ? 'checkbox' : 'square-outline'} size={28} tone="brand" />
         </Box>
-      </Card>
-    </Tappable>
+      ) : (
+        <Avatar name={customer.name} />
+      )}
+      <Box className="flex-1 gap-0.5">
+        <Box className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+          <AppText variant="strong" numberOfLines={2} className="shrink">
+            {customer.name}
+          </AppText>
+          <ShopPills customer={customer} />
+        </Box>
+        <IconLine
+          icon="location-outline"
+          text={customer.address || 'No address'}
+          numberOfLines={1}
+        />
+        <LastVisitLine customer={customer} />
+        {showRep && <IconLine icon="person-outline" text={repName} numberOfLines={1} />}
+      </Box>
+    </Card>
   );
 });

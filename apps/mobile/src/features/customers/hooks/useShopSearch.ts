@@ -1,16 +1,15 @@
 import {
-  filterCustomers,
-  indexCustomers,
+  customerFinder,
+  customerSieve,
   inNameOrder,
   NO_CUSTOMER_FILTERS,
-  searchCustomers,
   type Customer,
   type CustomerFilters,
-  type CustomerIndex,
+  type CustomerFinder,
   type FilteredCustomers,
 } from '@crm/domain';
-import { useEffect, useMemo, useState } from 'react';
-import { useSearchText, type HeldText } from '@/components/ui';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { HeldText } from '@/components/ui';
 import { useRecords, useToday } from '@/store';
 
 export type ShopSearch = {
@@ -26,13 +25,14 @@ export type ShopSearch = {
 
 const INDEX_AFTER_MS = 300;
 
-function lazily(build: () => CustomerIndex): () => CustomerIndex {
-  let index: CustomerIndex | undefined;
-  return () => (index ??= build());
+function lazily(build: () => CustomerFinder): () => CustomerFinder {
+  let built: CustomerFinder | undefined;
+  return () => (built ??= build());
 }
 
 export function useShopSearch(): ShopSearch {
-  const [text, query] = useSearchText();
+  const [text] = useState(() => new HeldText(''));
+  const query = useSyncExternalStore(text.subscribe, text.get);
   const [filters, setFilters] = useState(NO_CUSTOMER_FILTERS);
   const customers = useRecords('customers');
   const contacts = useRecords('contacts');
@@ -40,20 +40,20 @@ export function useShopSearch(): ShopSearch {
   const today = useToday();
 
   const all = useMemo(() => inNameOrder(customers), [customers]);
-  const index = useMemo(() => lazily(() => indexCustomers(all, contacts)), [all, contacts]);
+  const finder = useMemo(() => lazily(() => customerFinder(all, contacts)), [all, contacts]);
   // Built in the pause between the list's showing and the first keystroke, so neither waits for it.
   useEffect(() => {
-    const timer = setTimeout(index, INDEX_AFTER_MS);
+    const timer = setTimeout(finder, INDEX_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [index]);
+  }, [finder]);
 
-  const found = useMemo(
-    () => (query.trim() ? searchCustomers(index(), query) : all),
-    [all, index, query],
+  const sieve = useMemo(
+    () => customerSieve(all, filters, { today, members }),
+    [all, filters, today, members],
   );
   const { customers: shops, counts } = useMemo(
-    () => filterCustomers(found, filters, { today, members }),
-    [found, filters, today, members],
+    () => sieve(query.trim() ? finder()(query) : undefined),
+    [sieve, finder, query],
   );
 
   return {
