@@ -131,3 +131,28 @@ test('a manager plans for a rep, filters by rep and looks back past the phone’
   for (let weeks = 0; weeks < 3; weeks++) await button(page, 'Previous week').click();
   await expect(cards).toHaveText([/9:00 AM.*Harbor Collision.*Missed/]);
 });
+
+test('the week opens at today, and earlier days come into view without a jump', async ({
+  page,
+  dealership: { rep, createCustomer, addVisit },
+}) => {
+  const tall = await createCustomer({ name: 'Harbor Collision and Frame Straightening Center' });
+  const short = await createCustomer({ name: 'Elm' });
+  for (const hour of [10, 11, 12, 13, 14, 15, 16, 17]) {
+    await addVisit(tall, { scheduledAt: `2099-03-03T${hour}:00:00-06:00`, purpose: 'Returns' });
+    await addVisit(short, { scheduledAt: `2099-03-04T${hour}:00:00-06:00` });
+  }
+  await signIn(page, rep);
+  await tab(page, 'Schedule').click();
+  const heading = page.getByText('Today · Wed, Mar 4');
+  await expect(heading).toBeInViewport();
+  await page.clock.runFor(1000);
+  const top = async () => (await heading.boundingBox())!.y;
+  const start = await top();
+
+  await heading.hover();
+  for (const scrolled of [100, 200, 300, 400]) {
+    await page.mouse.wheel(0, -100);
+    await expect.poll(async () => Math.abs((await top()) - start - scrolled)).toBeLessThan(5);
+  }
+});

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { Platform } from 'react-native';
 import { sizes } from '@/theme';
 import { ADD_BUTTON_ROOM } from './AddButton';
@@ -49,6 +49,8 @@ export function LongList<Item>({
   startAt,
   ref,
 }: LongListProps<Item>): ReactElement {
+  // Rows above the start are measured late, which would shift those in view.
+  const [anchored] = useState(startAt !== undefined);
   return (
     <FlashList
       ref={ref}
@@ -65,7 +67,7 @@ export function LongList<Item>({
       onRefresh={CAN_PULL ? onRefresh : undefined}
       refreshing={refreshing}
       contentContainerStyle={CONTENT}
-      maintainVisibleContentPosition={NO_ANCHOR}
+      maintainVisibleContentPosition={anchored ? undefined : NO_ANCHOR}
       keyboardShouldPersistTaps="handled"
     />
   );
