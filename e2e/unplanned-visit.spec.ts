@@ -29,7 +29,9 @@ test('Back leads to the customer, and each check-in there is a visit of its own'
   await expect(shown(page, 'You are checked in')).toHaveCount(0);
 
   await button(page, 'Check in now').click();
-  await notesBox(page).fill('Owner is out.');
+  await notesBox(page).pressSequentially('Owner is out.', { delay: 30 });
+  await expect(page).toHaveURL(/\?visit=/);
+  await expect(notesBox(page)).toBeFocused();
   await expectAccessible(page);
   await button(page, 'Back').click();
   await expect(page).toHaveURL(`/customers/${id}`);
@@ -49,6 +51,34 @@ test('Back leads to the customer, and each check-in there is a visit of its own'
   expect(missing).toEqual([]);
 });
 
+test('the browser’s Back and Forward step between it, its customer and the list', async ({
+  page,
+  dealership,
+}) => {
+  await openShop(page, dealership);
+  await button(page, 'Check in now').click();
+  await expect(page).toHaveURL(/\?visit=/);
+  await notesBox(page).fill('Wants four rotors.');
+  await page.goBack();
+  await expect(button(page, 'Back to the visit')).toBeVisible();
+  await page.goForward();
+  await expect(notesBox(page)).toHaveValue('Wants four rotors.');
+  await button(page, 'Back').click();
+  await expect(button(page, 'Back to the visit')).toBeVisible();
+  await expect(page).not.toHaveURL(/\?visit=/);
+  await page.goBack();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+});
+
+test('Back leads to a customer that was opened from a link', async ({ page, dealership }) => {
+  await openShop(page, dealership);
+  await page.reload();
+  await button(page, 'Check in now').click();
+  await expect(page).toHaveURL(/\?visit=/);
+  await button(page, 'Back').click();
+  await expect(button(page, 'Back to the visit')).toBeVisible();
+});
+
 test('it survives a reload, and leads on to its customer, the next stop and Today', async ({
   page,
   dealership,
@@ -58,14 +88,13 @@ test('it survives a reload, and leads on to its customer, the next stop and Toda
   await button(page, 'Check in now').click();
   await notesBox(page).fill('Wants four rotors.');
   await expect(page).toHaveURL(/\?visit=/);
-  const address = page.url();
   await page.reload();
   await expect(notesBox(page)).toHaveValue('Wants four rotors.');
+  await radio(page, 'Productive').click();
   await shown(page, 'View customer').click();
   await expect(button(page, 'Back to the visit')).toBeVisible();
+  await button(page, 'Back').click();
 
-  await page.goto(address);
-  await radio(page, 'Productive').click();
   await button(page, 'Check out').click();
   await button(page, 'Next: Canal Motors').click();
   await shown(page, 'View customer').click();

@@ -36,7 +36,8 @@ function ShopCard({ customer }: { customer: Customer }): ReactElement {
   contacts.sort((a, b) => a.name.localeCompare(b.name));
   const details = {
     label: 'View customer',
-    onPress: () => router.navigate(`/customers/${customer.id}`),
+    // Not `navigate`: an unplanned visit is at its customer's address already.
+    onPress: () => router.push(`/customers/${customer.id}`),
   };
   return (
     <Section title="Shop and contacts" action={details}>

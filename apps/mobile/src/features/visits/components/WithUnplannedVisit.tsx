@@ -1,6 +1,6 @@
 import type { Customer } from '@crm/domain';
-import { useIsFocused, useNavigation } from 'expo-router';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Prepared } from '@/components/ui';
 import { useAccount } from '@/store';
 import { useRoutedVisit } from '../hooks/useRoutedVisit';
@@ -16,24 +16,14 @@ type Props = {
 
 /**
  * Shows an unplanned visit in the place of its customer's page. A screen of its own could not be
- * built until the tap, and would take three times as long to open.
+ * built until the tap, and would take over twice as long to open.
  */
 export function WithUnplannedVisit({ customer, children }: Props): ReactElement {
   const account = useAccount();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [openId, open] = useRoutedVisit('visit');
   const [nextId, setNextId] = useState(() => account.newId());
   const visiting = openId !== '';
-
-  useEffect(() => {
-    if (!visiting) return;
-    return navigation.addListener('beforeRemove', (leaving) => {
-      if (leaving.data.action.type !== 'GO_BACK') return;
-      leaving.preventDefault();
-      open('');
-    });
-  }, [navigation, open, visiting]);
 
   const shop = customer?.archived ? undefined : customer;
   const start = (at: Customer): void => {
@@ -47,7 +37,8 @@ export function WithUnplannedVisit({ customer, children }: Props): ReactElement 
   return (
     <>
       <Prepared shown={!visiting} className="absolute inset-0">
-        {children(shop && <CheckInNowButton customer={shop} start={() => start(shop)} />)}
+        {!visiting &&
+          children(shop && <CheckInNowButton customer={shop} start={() => start(shop)} />)}
       </Prepared>
       <Prepared shown={visiting} className="absolute inset-0">
         {(visiting || expected) && <VisitPage key={id} id={id} expected={expected} onOpen={open} />}
