@@ -4,10 +4,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { fontFiles, paperTheme } from '@/theme';
 import { ConfirmHost, Icon, ToastHost, type IconName } from '../ui';
-import { KeyboardProvider } from './keyboardAware';
 
 void preventAutoHideAsync();
 

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 
 // A browser shrinks the page for its keyboard, so nothing needs to move.
-export { Fragment as KeyboardProvider } from 'react';
 export { ScrollView as KeyboardAwareScrollView } from 'react-native';
 
 /** More than an address bar that slides in takes. */

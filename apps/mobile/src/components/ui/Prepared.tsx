@@ -5,7 +5,7 @@ export type PreparedProps = { shown: boolean; className?: string; children: Reac
 
 /**
  * Built out of sight while the user reads, so that their next tap only has to show it. In a browser
- * it is an empty box until then, which a parent's `gap` counts.
+ * it is an empty box until then, which a parent's `gap` counts, and it clips shadows and outlines.
  */
 export function Prepared({ shown, className, children }: PreparedProps): ReactElement {
   return (

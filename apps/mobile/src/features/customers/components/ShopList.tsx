@@ -12,6 +12,7 @@ import { ShopRow, usualRowHeight } from './ShopRow';
 
 /** The header, the filters and the tab bar. */
 const AROUND_ROWS = 344;
+const ROWS_ABOVE_A_KEYBOARD = 3;
 
 const openShop = (id: string): void => router.push(`/customers/${id}`);
 
@@ -33,7 +34,7 @@ export function ShopList({ selection }: Props): ReactElement {
   return (
     <SearchedList
       search={search.text}
-      rowsInView={Math.max(1, Math.ceil(room / usualRowHeight(isManager)))}
+      rowsInView={Math.max(ROWS_ABOVE_A_KEYBOARD, Math.ceil(room / usualRowHeight(isManager)))}
       items={search.shops}
       keyOf={(customer) => customer.id}
       renderItem={(customer) => (

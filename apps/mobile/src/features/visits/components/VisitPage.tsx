@@ -53,7 +53,7 @@ export function VisitPage({ id, expected, onOpen }: Props): ReactElement {
       <Box>
         <VisitHeader visit={heading ?? visit} showRep={!mine} />
         {(hasNotes || mine) && (
-          <Prepared shown={hasNotes} className="-mx-gutter">
+          <Prepared shown={hasNotes} className="-mx-gutter -mb-1 pb-1">
             <Box className="gap-4 px-gutter pt-4">
               {(started || !hasNotes) && (
                 <LocationResult visit={visit} mine={mine} awaited={!stored?.checkInAt} />
