@@ -26,6 +26,10 @@ const COLUMNS: Column[] = [
   { label: 'Issue age', text: (rep) => ageText(rep.averageIssueAgeDays) },
 ];
 
+/** In a browser, a large team's rows then add little to opening the tab. */
+const LAID_OUT_WHEN_NEAR =
+  'web:[contain-intrinsic-height:auto_140px] web:[content-visibility:auto]';
+
 const rankedName = ({ memberId, name }: RepPerformance, index: number): string =>
   memberId === null ? name : `${index + 1}. ${name}`;
 
@@ -49,7 +53,7 @@ function FoldedRows({ reps }: Props): ReactElement {
         <Box
           key={rep.memberId}
           role="listitem"
-          className={`gap-2 py-3 ${index > 0 ? 'border-t border-line' : ''}`}
+          className={`gap-2 py-3 ${LAID_OUT_WHEN_NEAR} ${index > 0 ? 'border-t border-line' : ''}`}
         >
           <Box className="flex-row justify-between gap-3">
             <AppText variant="strong" className="shrink" numberOfLines={2}>
