@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   name: 'Wholesale Parts CRM',
   slug: 'wholesale-parts-crm',
   scheme: 'partscrm',
-  version: '0.2.0',
+  version: '0.2.1',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
